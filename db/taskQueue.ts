@@ -1,0 +1,11 @@
+export type EnqueueTask = <Result>(task: () => Promise<Result>) => Promise<Result>;
+
+/** Returns a function that runs tasks one at a time, in call order. */
+export function createTaskQueue(): EnqueueTask {
+  let previousResult: Promise<unknown> = Promise.resolve();
+  return (task) => {
+    const result = previousResult.then(task, task);
+    previousResult = result;
+    return result;
+  };
+}

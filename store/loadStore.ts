@@ -1,0 +1,50 @@
+import {
+  configureStore,
+  createListenerMiddleware,
+  type Store,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+
+import type { Database } from '../db/database';
+import { getDeviceValues } from '../db/deviceValueRepository';
+import { api, type StoreContext } from './api';
+import { networkApi } from './networkApi';
+import { rootReducer, type RootState } from './rootReducer';
+import { settingsApi } from './settingsApi';
+
+export type AppDispatch = ThunkDispatch<RootState, StoreContext, UnknownAction>;
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+
+/**
+ * Creates a store over `database` and loads the queries that most screens share. They stay
+ * subscribed for the store's lifetime, so the selectors in selectors.ts always have data.
+ */
+export async function loadStore(database: Database): Promise<AppStore> {
+  const context: StoreContext = { database };
+  const listeners = createListenerMiddleware<RootState, AppDispatch>();
+  const store = configureStore({
+    reducer: rootReducer,
+    preloadedState: { deviceValues: await getDeviceValues(database) },
+    devTools: false,
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: context },
+        // Both checks traverse every cached row on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      })
+        .prepend(listeners.middleware)
+        .concat(api.middleware),
+  });
+
+  const { listPeople, listConnections, listGroups, listTags } = networkApi.endpoints;
+  await Promise.all([
+    store.dispatch(listPeople.initiate()).unwrap(),
+    store.dispatch(listConnections.initiate()).unwrap(),
+    store.dispatch(listGroups.initiate()).unwrap(),
+    store.dispatch(listTags.initiate()).unwrap(),
+    store.dispatch(settingsApi.endpoints.getSettings.initiate()).unwrap(),
+  ]);
+  return store;
+}

@@ -1,0 +1,30 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import type { DeviceValueDefinition } from '../domain/deviceValues';
+import { EMPTY_MAP_FILTER, type MapFilter } from '../domain/map/mapFilter';
+import { saveDeviceValue, selectDeviceValue } from './deviceValues';
+import type { AppThunk, RootState } from './rootReducer';
+import { selectGroupsById, selectTagsById } from './selectors';
+
+const MAP_FILTER: DeviceValueDefinition<MapFilter> = {
+  key: 'mapFilter',
+  defaultValue: EMPTY_MAP_FILTER,
+};
+
+/** Selects the stored filter without the groups and tags that have since been deleted. */
+export const selectMapFilter = createSelector(
+  [(state: RootState) => selectDeviceValue(state, MAP_FILTER), selectGroupsById, selectTagsById],
+  (filter, groupsById, tagsById): MapFilter => {
+    const groupIds = filter.groupIds.filter((groupId) => groupsById.has(groupId));
+    const tagIds = filter.tagIds.filter((tagId) => tagsById.has(tagId));
+    const isUnchanged =
+      groupIds.length === filter.groupIds.length && tagIds.length === filter.tagIds.length;
+    return isUnchanged ? filter : { ...filter, groupIds, tagIds };
+  },
+);
+
+export function updateMapFilter(changes: Partial<MapFilter>): AppThunk {
+  return (dispatch, getState) => {
+    dispatch(saveDeviceValue(MAP_FILTER, { ...selectMapFilter(getState()), ...changes }));
+  };
+}

@@ -42,3 +42,7 @@ export function formatLongDate(date: LocalDate): string {
 export function capitalizeFirstLetter(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
+
+export function formatTagName(name: string): string {
+  return `# ${name}`;
+}

@@ -13,3 +13,6 @@ jest.mock(
 );
 
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+
+// Cache expiry, toasts and animations would otherwise leave timers running after a test.
+beforeEach(() => jest.useFakeTimers());

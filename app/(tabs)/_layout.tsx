@@ -1,0 +1,19 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+
+import { TopTabBar } from '../../components/shell/TopTabBar';
+
+export default function TabsLayout(): ReactNode {
+  return (
+    <Tabs
+      tabBar={(props) => <TopTabBar {...props} />}
+      screenOptions={{ headerShown: false, tabBarPosition: 'top' }}
+    >
+      <Tabs.Screen name="index" options={{ title: 'Map' }} />
+      <Tabs.Screen name="people" options={{ title: 'People' }} />
+      <Tabs.Screen name="journal" options={{ title: 'Journal' }} />
+      <Tabs.Screen name="insights" options={{ title: 'Insights' }} />
+      <Tabs.Screen name="settings" options={{ title: 'Settings' }} />
+    </Tabs>
+  );
+}

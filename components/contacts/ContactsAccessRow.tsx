@@ -1,0 +1,3 @@
+export function ContactsAccessRow(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CustomFieldsRow(): null {
+  return null;
+}

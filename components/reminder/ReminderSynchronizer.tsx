@@ -1,0 +1,3 @@
+export function ReminderSynchronizer(): null {
+  return null;
+}

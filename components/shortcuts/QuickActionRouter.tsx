@@ -1,0 +1,3 @@
+export function QuickActionRouter(): null {
+  return null;
+}

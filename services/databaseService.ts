@@ -1,0 +1,5 @@
+import type { SqlConnection } from '../db/sqlConnection';
+
+export type DatabaseService = {
+  openConnection(): Promise<SqlConnection>;
+};

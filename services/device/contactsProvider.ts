@@ -1,0 +1,3 @@
+import type { ContactsProvider } from '../contactsProvider';
+
+export const contactsProvider: ContactsProvider = {};

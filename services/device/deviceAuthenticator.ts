@@ -1,0 +1,3 @@
+import type { DeviceAuthenticator } from '../deviceAuthenticator';
+
+export const deviceAuthenticator: DeviceAuthenticator = {};

@@ -1,0 +1,3 @@
+import type { QuickActionService } from '../quickActionService';
+
+export const quickActionService: QuickActionService = {};

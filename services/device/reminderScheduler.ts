@@ -1,0 +1,3 @@
+import type { ReminderScheduler } from '../reminderScheduler';
+
+export const reminderScheduler: ReminderScheduler = {};

@@ -1,0 +1,3 @@
+import type { BackupFileService } from '../../services/backupFileService';
+
+export const browserBackupFileService: BackupFileService = {};

@@ -1,0 +1,7 @@
+import type { DeviceAuthenticator } from '../../services/deviceAuthenticator';
+
+export type FakeDeviceAuthenticator = DeviceAuthenticator;
+
+export function createFakeDeviceAuthenticator(): FakeDeviceAuthenticator {
+  return {};
+}

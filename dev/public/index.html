@@ -1,0 +1,28 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <link rel="icon" href="data:," />
+    <title>Kithmap</title>
+    <style>
+      html,
+      body,
+      #root {
+        display: flex;
+        flex: 1;
+        height: 100%;
+        margin: 0;
+        overflow: hidden;
+        background: #0a0a0f;
+        color-scheme: dark;
+      }
+      * {
+        scrollbar-width: none;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, sizes, spacing } from '../../constants/theme';
+import { colors, radii, sizes } from '../../constants/theme';
 import { AppText } from './AppText';
 import { ColorSwatch } from './ColorSwatch';
 import { Icon, type IconName } from './Icon';

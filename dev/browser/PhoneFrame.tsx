@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { colors, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 
 type Props = { children: ReactNode };
 

@@ -1,0 +1,43 @@
+import { getFirstName, getNameKey } from '../names';
+import type { Connection } from '../types';
+
+type NamedPerson = { id: string; name: string };
+type ConnectionLabel = Pick<Connection, 'label' | 'labelSourcePersonId'>;
+
+/** "Sam introduced by Priya" is `subjectName`, `predicate` and `objectName`. */
+export type ConnectionSentence<Person> = {
+  subject: Person;
+  subjectName: string;
+  predicate: string;
+  object: Person;
+  objectName: string;
+  isDirected: boolean;
+};
+
+const UNLABELED_PREDICATE = 'knows';
+
+/** Returns the first names, or the full names if the first names are equal. */
+export function getDistinctNames(first: NamedPerson, second: NamedPerson): [string, string] {
+  const firstNames: [string, string] = [getFirstName(first.name), getFirstName(second.name)];
+  const isAmbiguous = getNameKey(firstNames[0]) === getNameKey(firstNames[1]);
+  return isAmbiguous ? [first.name, second.name] : firstNames;
+}
+
+/** Orders the two people by the label's direction. Without a direction, `first` is the subject. */
+export function getConnectionSentence<Person extends NamedPerson>(
+  { label, labelSourcePersonId }: ConnectionLabel,
+  first: Person,
+  second: Person,
+): ConnectionSentence<Person> {
+  const isDirected = Boolean(label) && labelSourcePersonId !== null;
+  const isReversed = isDirected && labelSourcePersonId === second.id;
+  const [subject, object] = isReversed ? [second, first] : [first, second];
+  const [subjectName, objectName] = getDistinctNames(subject, object);
+  const predicate = label || UNLABELED_PREDICATE;
+  return { subject, subjectName, predicate, object, objectName, isDirected };
+}
+
+/** Returns "Sam introduced by Priya". */
+export function formatConnectionSentence(sentence: ConnectionSentence<NamedPerson>): string {
+  return `${sentence.subjectName} ${sentence.predicate} ${sentence.objectName}`;
+}

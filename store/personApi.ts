@@ -1,0 +1,37 @@
+import {
+  createPerson,
+  deletePerson,
+  getPersonProfile,
+  savePerson,
+  type PersonSubmission,
+} from '../db/personRepository';
+import type { PersonProfile } from '../domain/people/personProfile';
+import { api, createQueryFn } from './api';
+
+const personApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    getPersonProfile: build.query<PersonProfile | null, string>({
+      queryFn: createQueryFn(getPersonProfile),
+      providesTags: ['People'],
+    }),
+    savePerson: build.mutation<string, PersonSubmission>({
+      queryFn: createQueryFn(savePerson),
+      invalidatesTags: ['People'],
+    }),
+    createPerson: build.mutation<string, string>({
+      queryFn: createQueryFn(createPerson),
+      invalidatesTags: ['People'],
+    }),
+    deletePerson: build.mutation<void, string>({
+      queryFn: createQueryFn(deletePerson),
+      invalidatesTags: ['People', 'Positions', 'Connections', 'Attendance', 'EntryText'],
+    }),
+  }),
+});
+
+export const {
+  useGetPersonProfileQuery,
+  useSavePersonMutation,
+  useCreatePersonMutation,
+  useDeletePersonMutation,
+} = personApi;

@@ -1,0 +1,26 @@
+import { useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { splitTextIntoChunks } from '../../domain/splitTextIntoChunks';
+import { AppText } from './AppText';
+
+type Props = { text: string };
+
+/** Displays text of any length. iOS draws each `Text` as one bitmap, and a tall one stays blank. */
+export function ChunkedText({ text }: Props): ReactNode {
+  const chunks = useMemo(() => splitTextIntoChunks(text), [text]);
+  return (
+    <View testID="chunked-text">
+      {chunks.map((chunk, index) => (
+        <AppText key={index} selectable>
+          {removeFinalLineBreak(chunk)}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
+/** The next chunk starts on a new line already. */
+function removeFinalLineBreak(chunk: string): string {
+  return chunk.replace(/\r?\n$/, '');
+}

@@ -1,0 +1,54 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { AppTextInput, type AppTextInputProps } from './AppTextInput';
+import { TextField } from './TextField';
+
+type Props = Pick<AppTextInputProps, 'ref' | 'placeholder' | 'autoFocus'> & {
+  /** "boxed" shows `label` above a bordered field; "borderless" only speaks it. */
+  variant: 'boxed' | 'borderless';
+  label: string;
+  /** Read once. Change the editor's `key` to replace its text. */
+  initialText: string;
+  minHeight?: number;
+  /** Called on every keystroke with the whole text, so keep that text out of React state. */
+  onChangeText(text: string): void;
+};
+
+const DEFAULT_MIN_HEIGHT = 128;
+
+/** At this fraction of the app's height, the editor fits between a header and the keyboard. */
+const MAX_HEIGHT_RATIO = 0.4;
+
+/** An uncontrolled input for text of any length. It grows up to a limit, then scrolls. */
+export function LongTextEditor({
+  variant,
+  label,
+  initialText,
+  minHeight = DEFAULT_MIN_HEIGHT,
+  ...inputProps
+}: Props): ReactNode {
+  // A changed `defaultValue` would send the whole text back to the native view.
+  const [defaultValue] = useState(initialText);
+  const [contentHeight, setContentHeight] = useState(0);
+  const maxHeight = Math.max(minHeight, useSafeAreaFrame().height * MAX_HEIGHT_RATIO);
+  const heightLimits = { minHeight: Math.max(minHeight, contentHeight), maxHeight };
+
+  const editorProps: AppTextInputProps = {
+    ...inputProps,
+    multiline: true,
+    defaultValue,
+    onContentSizeChange: ({ nativeEvent }) =>
+      setContentHeight(Math.min(nativeEvent.contentSize.height, maxHeight)),
+  };
+
+  if (variant === 'boxed') return <TextField label={label} style={heightLimits} {...editorProps} />;
+  return (
+    <AppTextInput aria-label={label} style={[styles.borderless, heightLimits]} {...editorProps} />
+  );
+}
+
+const styles = StyleSheet.create({
+  borderless: { paddingTop: 0, paddingBottom: 0 },
+});

@@ -1,10 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { DeviceValueDefinition } from '../domain/deviceValues';
-import { EMPTY_MAP_FILTER, type MapFilter } from '../domain/map/mapFilter';
+import { applyMapFilter, EMPTY_MAP_FILTER, type MapFilter } from '../domain/map/mapFilter';
 import { saveDeviceValue, selectDeviceValue } from './deviceValues';
 import type { AppThunk, RootState } from './rootReducer';
-import { selectGroupsById, selectTagsById } from './selectors';
+import { selectGraph, selectGroupsById, selectTagsById } from './selectors';
 
 const MAP_FILTER: DeviceValueDefinition<MapFilter> = {
   key: 'mapFilter',
@@ -23,8 +23,14 @@ export const selectMapFilter = createSelector(
   },
 );
 
+export const selectMapFilterResult = createSelector([selectGraph, selectMapFilter], applyMapFilter);
+
 export function updateMapFilter(changes: Partial<MapFilter>): AppThunk {
   return (dispatch, getState) => {
     dispatch(saveDeviceValue(MAP_FILTER, { ...selectMapFilter(getState()), ...changes }));
   };
+}
+
+export function clearMapFilter(): AppThunk {
+  return updateMapFilter(EMPTY_MAP_FILTER);
 }

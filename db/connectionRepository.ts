@@ -16,7 +16,8 @@ function toConnectionRow(id: string, input: ConnectionInput): ConnectionSummary 
   const { sourceId, targetId, direction } = input;
   const [personAId, personBId] = [sourceId, targetId].sort();
   const label = trimToNull(input.label);
-  const labelSourcePersonId = label === null ? null : getLabelSourceId(direction, sourceId, targetId);
+  const labelSourcePersonId =
+    label === null ? null : getLabelSourceId(direction, sourceId, targetId);
   return { id, personAId, personBId, label, labelSourcePersonId };
 }
 

@@ -1,5 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { CATEGORY_ID_PROPERTIES, type CategoryKey } from '../domain/categories/category';
+import { toggleValue } from '../domain/collections';
 import type { DeviceValueDefinition } from '../domain/deviceValues';
 import { applyMapFilter, EMPTY_MAP_FILTER, type MapFilter } from '../domain/map/mapFilter';
 import { saveDeviceValue, selectDeviceValue } from './deviceValues';
@@ -33,4 +35,25 @@ export function updateMapFilter(changes: Partial<MapFilter>): AppThunk {
 
 export function clearMapFilter(): AppThunk {
   return updateMapFilter(EMPTY_MAP_FILTER);
+}
+
+export function toggleFilterCategory({ kind, id }: CategoryKey): AppThunk {
+  return (dispatch, getState) => {
+    const idProperty = CATEGORY_ID_PROPERTIES[kind];
+    const selectedIds = selectMapFilter(getState())[idProperty];
+    dispatch(updateMapFilter({ [idProperty]: toggleValue(selectedIds, id) }));
+  };
+}
+
+/** Also clears the flag of the person set, which would otherwise override `includesNeighbors`. */
+export function setFilterIncludesNeighbors(includesNeighbors: boolean): AppThunk {
+  return (dispatch, getState) => {
+    const { personSet } = selectMapFilter(getState());
+    dispatch(
+      updateMapFilter({
+        includesNeighbors,
+        personSet: personSet && { ...personSet, includesNeighbors: false },
+      }),
+    );
+  };
 }

@@ -9,7 +9,14 @@ export type LabelUsage = {
   directedCount: number;
 };
 
-const DEFAULT_LABELS = ['introduced by', 'colleague', 'friend', 'reports to', 'client of', 'family'];
+const DEFAULT_LABELS = [
+  'introduced by',
+  'colleague',
+  'friend',
+  'reports to',
+  'client of',
+  'family',
+];
 const MAX_SUGGESTION_COUNT = 6;
 const TRAILING_PREPOSITION = /\s(by|for|from|of|to)$/;
 

@@ -38,6 +38,10 @@ export function countFilterCriteria({ groupIds, tagIds, personSet }: MapFilter):
   return groupIds.length + tagIds.length + (personSet === null ? 0 : 1);
 }
 
+export function isIncludingNeighbors({ includesNeighbors, personSet }: MapFilter): boolean {
+  return includesNeighbors || personSet?.includesNeighbors === true;
+}
+
 export function applyMapFilter(graph: Graph, filter: MapFilter): MapFilterResult {
   const nodeCount = graph.nodes.length;
   const visibilities = new Array<NodeVisibility>(nodeCount);
@@ -52,7 +56,7 @@ export function applyMapFilter(graph: Graph, filter: MapFilter): MapFilterResult
   });
 
   let dimmedCount = 0;
-  if (filter.includesNeighbors || filter.personSet?.includesNeighbors) {
+  if (isIncludingNeighbors(filter)) {
     matchedIndexes.forEach((nodeIndex) => {
       graph.adjacency[nodeIndex].forEach((neighborIndex) => {
         if (visibilities[neighborIndex] !== 'hidden') return;

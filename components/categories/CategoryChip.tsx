@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+
+import { formatCategoryName, type Category } from '../../domain/categories/category';
+import { formatPersonCount } from '../../domain/formatting';
+import { Chip } from '../ui/Chip';
+
+type Props = { category: Category; isSelected: boolean; showsCount?: boolean; onPress(): void };
+
+export function CategoryChip({ category, showsCount, ...chipProps }: Props): ReactNode {
+  const label = formatCategoryName(category);
+  const memberCount = category.members.length;
+  return (
+    <Chip
+      role="checkbox"
+      label={label}
+      accessibilityLabel={showsCount ? `${label}, ${formatPersonCount(memberCount)}` : label}
+      swatchColor={category.color}
+      {...chipProps}
+    />
+  );
+}

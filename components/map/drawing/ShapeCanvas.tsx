@@ -1,0 +1,92 @@
+import { useId, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Circle, Defs, Ellipse, RadialGradient, Stop, Svg } from 'react-native-svg';
+
+import { dotStyle, tintStyle } from '../../../constants/mapTheme';
+import { closenessStyles, colors } from '../../../constants/theme';
+import type { Shapes } from '../../../domain/map/batchShapes';
+import { getOuterRadius, type Region } from '../../../domain/map/drawing';
+import type { Rect } from '../../../domain/map/rect';
+import { CLOSENESS_LEVELS } from '../../../domain/types';
+import { DotLayer } from './DotLayer';
+import { LineLayer } from './LineLayer';
+
+type Props = { bounds: Rect; shapes: Shapes; regions: readonly Region[] };
+
+function renderGradient(id: string, color: string, opacity: number): ReactElement {
+  return (
+    <RadialGradient key={id} id={id}>
+      <Stop offset={0.15} stopColor={color} stopOpacity={opacity} />
+      <Stop offset={0.62} stopColor={color} stopOpacity={opacity * 0.3} />
+      <Stop offset={1} stopColor={color} stopOpacity={0} />
+    </RadialGradient>
+  );
+}
+
+/** Draws tints, lines, glows and dots into one `Svg` that covers `bounds` in its parent. */
+export function ShapeCanvas({ bounds, shapes, regions }: Props): ReactNode {
+  const idPrefix = useId();
+  const { x, y, width, height } = bounds;
+  const { layers, glowingDots, ringedDots } = shapes;
+  const tintColors = [...new Set(regions.map((region) => region.color))];
+
+  return (
+    <View aria-hidden style={[styles.canvas, { left: x, top: y }]}>
+      <Svg width={width} height={height} viewBox={`${x} ${y} ${width} ${height}`}>
+        <Defs>
+          {CLOSENESS_LEVELS.map((level) =>
+            renderGradient(
+              `${idPrefix}glow${level}`,
+              closenessStyles[level].fill,
+              dotStyle.glowOpacity,
+            ),
+          )}
+          {tintColors.map((color, index) =>
+            renderGradient(`${idPrefix}tint${index}`, color, tintStyle.opacity),
+          )}
+        </Defs>
+        {regions.map((region) => (
+          <Ellipse
+            key={region.id}
+            cx={region.x}
+            cy={region.y}
+            rx={region.radiusX * tintStyle.radiusRatio}
+            ry={region.radiusY * tintStyle.radiusRatio}
+            fill={`url(#${idPrefix}tint${tintColors.indexOf(region.color)})`}
+          />
+        ))}
+        <LineLayer layer={layers.dimmed} emphasis="dimmed" />
+        <DotLayer layer={layers.dimmed} emphasis="dimmed" />
+        <LineLayer layer={layers.normal} emphasis="normal" />
+        <LineLayer layer={layers.highlighted} emphasis="highlighted" />
+        {glowingDots.map((dot) => (
+          <Circle
+            key={dot.id}
+            testID={`glow-${dot.id}`}
+            cx={dot.x}
+            cy={dot.y}
+            r={dot.radius * dotStyle.glowRatio}
+            fill={`url(#${idPrefix}glow${dot.closeness})`}
+          />
+        ))}
+        {ringedDots.map((dot) => (
+          <Circle
+            key={dot.id}
+            cx={dot.x}
+            cy={dot.y}
+            r={getOuterRadius(dot)}
+            fill={colors.background}
+            stroke={colors.accent}
+            strokeWidth={dotStyle.ringWidth}
+          />
+        ))}
+        <DotLayer layer={layers.normal} emphasis="normal" />
+        <DotLayer layer={layers.highlighted} emphasis="highlighted" />
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  canvas: { position: 'absolute', pointerEvents: 'none' },
+});

@@ -1,0 +1,42 @@
+import { colors, fonts } from './theme';
+
+export const lineStyles = {
+  dimmed: { color: colors.textPrimary, opacity: 0.09, arrowOpacity: 0.09, width: 1 },
+  normal: { color: colors.textPrimary, opacity: 0.32, arrowOpacity: 0.62, width: 1.1 },
+  highlighted: { color: colors.accent, opacity: 0.95, arrowOpacity: 1, width: 1.7 },
+} as const;
+
+export const dotStyle = {
+  strokeWidth: 1.5,
+  dimmedOpacity: 0.26,
+  /** The glow's radius, as a multiple of the dot's. */
+  glowRatio: 2.5,
+  glowOpacity: 0.42,
+  ringGap: 5.5,
+  ringWidth: 1.5,
+  selectedScale: 1.25,
+} as const;
+
+export const arrowStyle = { length: 6.5, halfWidth: 3.8, gap: 5 } as const;
+
+export const tintStyle = {
+  opacity: 0.2,
+  /** The tint's radius, as a multiple of the radius that the group's members occupy. */
+  radiusRatio: 1.7,
+} as const;
+
+/** In points, at a text scale of 1. */
+export const labelMetrics = {
+  name: { fontSize: 13, height: 17, letterSpacing: 0, paddingX: 2, maxWidth: 140 },
+  link: { fontSize: 11, height: 19, letterSpacing: 0, paddingX: 7, maxWidth: 124 },
+  group: { fontSize: 11, height: 18, letterSpacing: 2, paddingX: 6, maxWidth: 190 },
+} as const;
+
+export const nameStyles = {
+  dimmed: { color: '#85817C', fontFamily: fonts.sans },
+  normal: { color: colors.textPrimary, fontFamily: fonts.sansMedium },
+  highlighted: { color: colors.textPrimary, fontFamily: fonts.sansSemiBold },
+} as const;
+
+/** Drawn behind a label that lines or dots would otherwise run through. */
+export const LABEL_BACKING_COLOR = 'rgba(14, 13, 16, 0.72)';

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+
+import { Overlay } from '../ui/Overlay';
+import { PickerScreen } from './PickerScreen';
+import { usePickerCandidates } from './usePickerCandidates';
+import { usePickerSubmit } from './usePickerSubmit';
+
+type Props = {
+  title: string;
+  excludedIds?: readonly string[];
+  /** Offers to create a person from the typed name, and selects them. */
+  canCreate?: boolean;
+  autoFocus?: boolean;
+  /** If it rejects, the picker shows the error; otherwise `onClose` follows. */
+  onSelect(personId: string): unknown;
+  onClose(): void;
+};
+
+/** Asks for one person. It is open while it is mounted. */
+export function PersonPicker({ excludedIds, onSelect, ...screenProps }: Props): ReactNode {
+  const candidates = usePickerCandidates(excludedIds);
+  const { submitValue, writeError } = usePickerSubmit(onSelect, screenProps.onClose);
+  return (
+    <Overlay label={screenProps.title} onClose={screenProps.onClose}>
+      <PickerScreen
+        candidates={candidates}
+        writeError={writeError}
+        onPersonPress={submitValue}
+        onPersonCreated={submitValue}
+        {...screenProps}
+      />
+    </Overlay>
+  );
+}

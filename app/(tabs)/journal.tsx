@@ -1,7 +1,1 @@
-import type { ReactNode } from 'react';
-
-import { Screen } from '../../components/ui/Screen';
-
-export default function JournalRoute(): ReactNode {
-  return <Screen />;
-}
+export { JournalScreen as default } from '../../components/journal/JournalScreen';

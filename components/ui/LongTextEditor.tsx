@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
+import { spacing } from '../../constants/theme';
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 import { TextField } from './TextField';
 
@@ -50,5 +51,5 @@ export function LongTextEditor({
 }
 
 const styles = StyleSheet.create({
-  borderless: { paddingTop: 0, paddingBottom: 0 },
+  borderless: { paddingTop: spacing.xs, paddingBottom: spacing.md },
 });

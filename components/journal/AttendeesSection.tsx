@@ -1,0 +1,84 @@
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+
+import { addAttendees, removeAttendee, setAttendeeNote } from '../../domain/journal/entryContent';
+import { useAppSelector } from '../../store/hooks';
+import { selectPeopleById } from '../../store/selectors';
+import { MultiPersonPicker } from '../search/MultiPersonPicker';
+import { Row } from '../ui/Row';
+import { RowGroup } from '../ui/RowGroup';
+import { Section } from '../ui/Section';
+import { AttendeeCard } from './AttendeeCard';
+import type { EntryDraft } from './useEntryDraft';
+
+type Props = { draft: EntryDraft; requestedPersonId?: string };
+
+export function AttendeesSection({ draft, requestedPersonId }: Props): ReactNode {
+  const { renderedContent, revision, updateText, updateAttendees } = draft;
+  const { attendees } = renderedContent;
+  const peopleById = useAppSelector(selectPeopleById);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [autoFocusPersonId, setAutoFocusPersonId] = useState(requestedPersonId);
+  const hasAttendees = attendees.length > 0;
+
+  const attachPerson = useEffectEvent((personId: string) => {
+    if (peopleById.has(personId)) updateAttendees((content) => addAttendees(content, [personId]));
+  });
+  useEffect(() => {
+    if (requestedPersonId !== undefined) attachPerson(requestedPersonId);
+  }, [requestedPersonId]);
+
+  function openPicker(): void {
+    setIsPickerOpen(true);
+  }
+
+  async function handlePickerConfirm(personIds: string[]): Promise<void> {
+    setAutoFocusPersonId(personIds.length === 1 ? personIds[0] : undefined);
+    updateAttendees((content) => addAttendees(content, personIds));
+  }
+
+  return (
+    <Section
+      title="People you met"
+      count={hasAttendees ? attendees.length : undefined}
+      action={hasAttendees ? { label: 'Add people', onPress: openPicker } : undefined}
+    >
+      {attendees.map(({ personId, note }) => {
+        const person = peopleById.get(personId);
+        return (
+          person && (
+            <AttendeeCard
+              key={`${revision}:${personId}`}
+              person={person}
+              initialNote={note}
+              autoFocus={personId === autoFocusPersonId}
+              onChangeNote={(text) =>
+                updateText((content) => setAttendeeNote(content, personId, text))
+              }
+              onRemove={() => updateAttendees((content) => removeAttendee(content, personId))}
+            />
+          )
+        );
+      })}
+      {!hasAttendees && (
+        <RowGroup>
+          <Row
+            aria-label="Add people"
+            icon="person-add-outline"
+            title="Add people"
+            subtitle="Each gets a note of their own."
+            onPress={openPicker}
+          />
+        </RowGroup>
+      )}
+      {isPickerOpen && (
+        <MultiPersonPicker
+          canCreate
+          title="Who did you meet?"
+          excludedIds={attendees.map((attendee) => attendee.personId)}
+          onConfirm={handlePickerConfirm}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </Section>
+  );
+}

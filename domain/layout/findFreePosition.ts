@@ -6,27 +6,29 @@ import { isDiscFree, type OccupancyGrid } from './occupancyGrid';
  * A search over a sunflower spiral, whose points cover the plane evenly from `center` outward and
  * form no rows. `index` is the next candidate, so a repeated search skips the rejected ones.
  */
-export type SpiralSearch = { center: Point; spacing: number; index: number };
+export type SpiralSearch = { center: Point; spacing: number; aspectRatio: number; index: number };
 
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
-/** Height over width of the map's free area on a portrait phone. */
-const ASPECT_RATIO = 1.45;
 const SINGLE_POINT = [ORIGIN];
 
-export function createSpiralSearch(center: Point, spacing: number): SpiralSearch {
-  return { center: clampPoint(center), spacing, index: 0 };
+export function createSpiralSearch(center: Point, spacing: number, aspectRatio = 1): SpiralSearch {
+  return { center: clampPoint(center), spacing, aspectRatio, index: 0 };
 }
 
 export function isSameSpiral(first: SpiralSearch, second: SpiralSearch): boolean {
   return first.spacing === second.spacing && computeDistance(first.center, second.center) === 0;
 }
 
+function getSearchDistance({ spacing, index }: SpiralSearch): number {
+  return (spacing / 2) * Math.sqrt(index);
+}
+
 function takeCandidate(search: SpiralSearch): Point {
-  const distance = (search.spacing / 2) * Math.sqrt(search.index);
+  const distance = getSearchDistance(search);
   const angle = GOLDEN_ANGLE * search.index++;
   return {
     x: search.center.x + distance * Math.cos(angle),
-    y: search.center.y + distance * Math.sin(angle) * ASPECT_RATIO,
+    y: search.center.y + distance * Math.sin(angle) * search.aspectRatio,
   };
 }
 
@@ -44,14 +46,14 @@ export function findFreePosition(
   return candidate;
 }
 
-/** Like `findFreePosition` for one disc, but returns null once `search` reaches `endIndex`. */
+/** Like `findFreePosition` for one disc, but returns null once `search` reaches `maxDistance`. */
 export function findFreePositionBefore(
   grid: OccupancyGrid,
   search: SpiralSearch,
   radius: number,
-  endIndex: number,
+  maxDistance: number,
 ): Point | null {
-  while (search.index < endIndex) {
+  while (getSearchDistance(search) < maxDistance) {
     const candidate = takeCandidate(search);
     if (isDiscFree(grid, candidate.x, candidate.y, radius)) return candidate;
   }

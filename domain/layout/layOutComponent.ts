@@ -1,63 +1,67 @@
 import type { Random } from '../random';
 import type { Point } from '../types';
-import { coarsenLevel } from './coarsenLevel';
-import { alignPrincipalAxis, computeDistance } from './geometry';
+import { computeLayoutPenalty, type Segment } from './computeLayoutPenalty';
+import { alignPrincipalAxis, ORIGIN } from './geometry';
+import { layOutLevel } from './layOutLevel';
 import type { LayoutNode } from './layoutNode';
 import { normalizeSpacing } from './normalizeSpacing';
 import { removeOverlaps } from './removeOverlaps';
-import { simulateForces } from './simulateForces';
-import { scaleProgress, type Steps, visitInSteps } from './steps';
+import { scaleProgress, type Steps } from './steps';
 
-/** The shift, in cluster radii, of a node whose links all lead to one other cluster. */
-const LINK_SHIFT = 1.3;
-/** Applied once per level, which gives a large map a portrait shape. */
-const VERTICAL_STRETCH = 1.15;
-const COARSE_LEVEL_PROGRESS = 0.25;
+type Effort = { iterationCount: number; attemptCount: number };
 
-/** Scatters each node over its cluster's disc, shifted toward the clusters that it is linked to. */
-function initializePositions(
-  nodes: readonly LayoutNode[],
-  clusters: readonly LayoutNode[],
-  random: Random,
-): Steps {
-  return visitInSteps(nodes, (node) => {
-    const cluster = clusters[node.clusterIndex];
-    const angle = 2 * Math.PI * random();
-    const distance = cluster.radius * Math.sqrt(random());
-    node.x = cluster.x + distance * Math.cos(angle);
-    node.y = cluster.y + distance * Math.sin(angle);
+/** A small map is cheap to lay out and shows every defect, so it gets more effort. */
+const EFFORT_TIERS = [
+  { maxPersonCount: 40, iterationCount: 80, attemptCount: 8 },
+  { maxPersonCount: 100, iterationCount: 60, attemptCount: 4 },
+];
+const DEFAULT_EFFORT: Effort = { iterationCount: 20, attemptCount: 1 };
+/** Above this, lines cross in any layout and rating the attempts costs more than making them. */
+const MAX_RATED_LINK_COUNT = 400;
 
-    node.neighbors.forEach((neighbor, index) => {
-      const other = clusters[neighbor.clusterIndex];
-      if (other === cluster) return;
-      const shift = (LINK_SHIFT * cluster.radius * node.weights[index]) / node.weightedDegree;
-      const scale = shift / (computeDistance(cluster, other) + 1);
-      node.x += (other.x - cluster.x) * scale;
-      node.y += (other.y - cluster.y) * scale;
-    });
-    return node.neighbors.length;
-  });
+export function selectEffort(personCount: number): Effort {
+  return EFFORT_TIERS.find((tier) => personCount <= tier.maxPersonCount) ?? DEFAULT_EFFORT;
 }
 
-/** Lays out the next coarser level recursively, then refines `nodes` from its positions. */
-function* layOutLevel(nodes: readonly LayoutNode[], iterationCount: number, random: Random): Steps {
-  if (nodes.length === 1) return;
-  const clusters = yield* coarsenLevel(nodes);
-  yield* scaleProgress(layOutLevel(clusters, iterationCount, random), 0, COARSE_LEVEL_PROGRESS);
-  clusters.forEach((cluster) => (cluster.y *= VERTICAL_STRETCH));
-  yield* initializePositions(nodes, clusters, random);
-  yield* scaleProgress(simulateForces(nodes, iterationCount), COARSE_LEVEL_PROGRESS, 1);
+/** Returns one segment per link among `people`, whose positions are `points`. */
+function listSegments(people: readonly LayoutNode[], points: readonly Point[]): Segment[] {
+  return people.flatMap((person, source) =>
+    person.neighbors
+      .map((neighbor) => people.indexOf(neighbor))
+      .filter((target) => target > source)
+      .map((target) => ({ start: points[source], end: points[target] })),
+  );
 }
 
 /** Returns non-overlapping positions around the origin for the `nodes` that are not group hubs. */
 export function* layOutComponent(
   nodes: readonly LayoutNode[],
-  iterationCount: number,
+  { iterationCount, attemptCount }: Effort,
   random: Random,
 ): Steps<Point[]> {
-  yield* layOutLevel(nodes, iterationCount, random);
-  const points = yield* normalizeSpacing(nodes);
-  // The long axis is vertical. Small components are tilted at random, so that they do not line up.
-  const tilt = ((random() - 0.5) * Math.PI) / points.length;
-  return yield* removeOverlaps(alignPrincipalAxis(points, Math.PI / 2 + tilt));
+  const people = nodes.filter((node) => !node.isGroupHub);
+  if (people.length === 1) return [ORIGIN];
+
+  function* attemptLayout(): Steps<Point[]> {
+    yield* layOutLevel(nodes, iterationCount, random);
+    const points = yield* normalizeSpacing(people);
+    // The long axis is vertical. Small components are tilted at random, so that they do not line up.
+    const tilt = ((random() - 0.5) * Math.PI) / people.length;
+    return yield* removeOverlaps(alignPrincipalAxis(points, Math.PI / 2 + tilt));
+  }
+
+  const linkCount = nodes.reduce((sum, node) => sum + node.neighbors.length, 0) / 2;
+  if (attemptCount === 1 || linkCount > MAX_RATED_LINK_COUNT) return yield* attemptLayout();
+
+  let bestPoints: Point[] = [];
+  let minPenalty = Infinity;
+  for (let attempt = 0; attempt < attemptCount; attempt++) {
+    const endProgress = (attempt + 1) / attemptCount;
+    const points = yield* scaleProgress(attemptLayout(), attempt / attemptCount, endProgress);
+    const penalty = yield* computeLayoutPenalty(points, listSegments(people, points));
+    if (penalty >= minPenalty) continue;
+    minPenalty = penalty;
+    bestPoints = points;
+  }
+  return bestPoints;
 }

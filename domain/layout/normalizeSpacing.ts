@@ -10,8 +10,8 @@ const PAIR_SPACING = 150;
  * Returns the people's positions, scaled so that the mean distance to the nearest person runs
  * from `PAIR_SPACING` for two people down to `CROWD_SPACING` for many.
  */
-export function* normalizeSpacing(nodes: readonly LayoutNode[]): Steps<Point[]> {
-  const people = nodes.filter((node) => !node.isGroupHub);
+export function* normalizeSpacing(people: readonly LayoutNode[]): Steps<Point[]> {
+  people.forEach((node) => (node.nearestDistance = Infinity));
   yield* visitInSteps(people, (node) => {
     const { x, y, nearbyNodes } = node;
     for (let index = 0; index < nearbyNodes.length; index++) {

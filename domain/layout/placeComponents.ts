@@ -7,25 +7,18 @@ import {
   type SpiralSearch,
 } from './findFreePosition';
 import { addPoints, findCentralPoint, ORIGIN } from './geometry';
-import { layOutComponent } from './layOutComponent';
+import { layOutComponent, selectEffort } from './layOutComponent';
 import { getAnchorPoints, hasAnchor, type Placement, setPosition } from './placement';
-import { PERSON_RADIUS } from './spacing';
+import { ASPECT_RATIO, PERSON_RADIUS } from './spacing';
 import { scaleProgress, type Steps, visitInSteps } from './steps';
 
 const SEED = 1;
-/** Iterations times people. A small map is cheap and shows every flaw, so it iterates longer. */
-const ITERATION_BUDGET = 10_000;
-const MIN_ITERATION_COUNT = 20;
-const MAX_ITERATION_COUNT = 200;
 /** Up to this many people, components are packed tightly so that the map fits the screen. */
 const MAX_COMPACT_PERSON_COUNT = 100;
 const MAX_MARGIN_FACTOR = 2;
 const ANCHOR_SAMPLE_SIZE = 50;
-
-function computeIterationCount(personCount: number): number {
-  const count = Math.round(ITERATION_BUDGET / personCount);
-  return Math.max(MIN_ITERATION_COUNT, Math.min(MAX_ITERATION_COUNT, count));
-}
+/** Times the square root of a component's size, this is about a quarter of its width. */
+const SEARCH_SPACING_FACTOR = 30;
 
 /** Returns the radius that each member keeps free of other components. */
 function computeMargin(componentSize: number, personCount: number): number {
@@ -33,7 +26,7 @@ function computeMargin(componentSize: number, personCount: number): number {
   return PERSON_RADIUS * Math.min(Math.cbrt(componentSize), mapFactor, MAX_MARGIN_FACTOR);
 }
 
-/** Starts at the members' anchors, if any. A larger component or map is searched more coarsely. */
+/** Starts at the members' anchors, if any. A larger component is searched more coarsely. */
 function createComponentSearch(placement: Placement, members: readonly number[]): SpiralSearch {
   const anchorPoints = members
     .filter((member) => hasAnchor(placement, member))
@@ -41,7 +34,8 @@ function createComponentSearch(placement: Placement, members: readonly number[])
     .flatMap((member) => getAnchorPoints(placement, member));
   return createSpiralSearch(
     anchorPoints.length > 0 ? findCentralPoint(anchorPoints) : placement.center,
-    Math.max(40 * Math.sqrt(members.length), 2 * Math.sqrt(placement.points.length)),
+    Math.max(SEARCH_SPACING_FACTOR * Math.sqrt(members.length), placement.searchSpacing),
+    ASPECT_RATIO,
   );
 }
 
@@ -49,17 +43,14 @@ function createComponentSearch(placement: Placement, members: readonly number[])
 export function* placeComponents(placement: Placement, components: readonly Component[]): Steps {
   const random = createRandom(SEED);
   const personCount = components.reduce((sum, { personIndexes }) => sum + personIndexes.length, 0);
-  const iterationCount = computeIterationCount(personCount);
+  const effort = selectEffort(personCount);
   let search = createSpiralSearch(ORIGIN, 0);
   let progress = 0;
 
   for (const { personIndexes, nodes } of components) {
     const endProgress = progress + personIndexes.length / personCount;
-    let offsets = [ORIGIN];
-    if (personIndexes.length > 1) {
-      const layoutSteps = layOutComponent(nodes, iterationCount, random);
-      offsets = yield* scaleProgress(layoutSteps, progress, endProgress);
-    }
+    const layoutSteps = layOutComponent(nodes, effort, random);
+    const offsets = yield* scaleProgress(layoutSteps, progress, endProgress);
 
     const newSearch = createComponentSearch(placement, personIndexes);
     if (!isSameSpiral(search, newSearch)) search = newSearch;

@@ -1,6 +1,6 @@
 import type { Graph } from '../graph/buildGraph';
 import type { Point } from '../types';
-import { findCentralPoint } from './geometry';
+import { computeCentroid, findCentralPoint } from './geometry';
 import { addDisc, buildOccupancyGrid, type OccupancyGrid } from './occupancyGrid';
 import { PERSON_RADIUS } from './spacing';
 import { type Steps, visitInSteps } from './steps';
@@ -14,11 +14,16 @@ export type Placement = {
   grid: OccupancyGrid;
   /** The middle of the saved positions. */
   center: Point;
+  /** The distance between candidates in a search for free space; coarser on a larger map. */
+  searchSpacing: number;
 };
 
 /** This many members locate a group well enough, and bound the cost per new member. */
 const GROUP_SAMPLE_SIZE = 12;
 const CENTER_SAMPLE_SIZE = 200;
+const MIN_SEARCH_SPACING = 30;
+/** Up to this many links, their midpoints are kept free for labels. */
+const MAX_RESERVED_LINK_COUNT = 300;
 
 export function* createPlacement(
   graph: Graph,
@@ -30,6 +35,7 @@ export function* createPlacement(
     points,
     memberPointsByGroupId: new Map(),
     grid: yield* buildOccupancyGrid([], PERSON_RADIUS),
+    searchSpacing: Math.max(MIN_SEARCH_SPACING, 2 * Math.sqrt(points.length)),
     center: findCentralPoint(
       points.filter((point) => point !== undefined).slice(0, CENTER_SAMPLE_SIZE),
     ),
@@ -43,13 +49,19 @@ export function* createPlacement(
 
 /** Records the person's position and reserves a disc of `radius` around it. */
 export function setPosition(
-  { graph, points, memberPointsByGroupId, grid }: Placement,
+  placement: Placement,
   personIndex: number,
   point: Point,
   radius: number,
 ): void {
+  const { graph, points, memberPointsByGroupId, grid } = placement;
   points[personIndex] = point;
   addDisc(grid, point, radius);
+  if (graph.edges.length <= MAX_RESERVED_LINK_COUNT) {
+    getPlacedPoints(placement, graph.adjacency[personIndex]).forEach((neighborPoint) =>
+      addDisc(grid, computeCentroid([point, neighborPoint]), 0),
+    );
+  }
   graph.nodes[personIndex].groupIds.forEach((groupId) => {
     const memberPoints = memberPointsByGroupId.get(groupId);
     if (memberPoints) memberPoints.push(point);

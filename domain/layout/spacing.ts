@@ -6,3 +6,6 @@ export const MIN_RADIUS = 28;
 
 /** Leaves room for both names and a link's label between two dots. */
 export const PERSON_RADIUS = 72;
+
+/** Height over width of the map's free area on a portrait phone. */
+export const ASPECT_RATIO = 1.45;

@@ -12,11 +12,11 @@ type Spring = {
 };
 
 const STIFFNESS = 0.6;
-/** The force stops growing at this multiple of the endpoints' radii, so long links stay weak. */
-const MAX_RELATIVE_EXTENSION = 3;
+const BASE_MAX_EXTENSION = 6 * PERSON_RADIUS;
+const CLUSTER_MAX_EXTENSION_FACTOR = 10;
 /** Rest lengths grow with the square root of the degree, as the radius of a disc of neighbors does. */
 const CONNECTION_REST_LENGTH = 10;
-const MEMBERSHIP_REST_LENGTH = 50;
+const MEMBERSHIP_REST_LENGTH = 42;
 
 function computeRestLength({ isGroupHub, neighbors }: LayoutNode): number {
   return (
@@ -24,18 +24,29 @@ function computeRestLength({ isGroupHub, neighbors }: LayoutNode): number {
   );
 }
 
-function createSpring(source: LayoutNode, target: LayoutNode, weight: number): Spring {
-  const contactDistance = source.radius + target.radius;
-  // Clusters are pulled only until their outer members overlap. For two people this is 0.
-  const clusterDistance = contactDistance - 2 * PERSON_RADIUS;
+/**
+ * Returns the extension at which the force stops growing. The pressure that long links put on the
+ * middle of a level grows with the square root of its size, so the limit shrinks at that rate.
+ */
+function computeMaxExtension(contactDistance: number, levelSize: number): number {
+  const clusterLimit = (CLUSTER_MAX_EXTENSION_FACTOR * contactDistance) / Math.sqrt(levelSize);
+  return Math.max(BASE_MAX_EXTENSION, clusterLimit);
+}
+
+function createSpring(
+  source: LayoutNode,
+  target: LayoutNode,
+  weight: number,
+  levelSize: number,
+): Spring {
   // As in d3-force, the endpoint of lower degree sets the stiffness and moves more.
   const stiffness = (STIFFNESS * weight) / Math.min(source.weightedDegree, target.weightedDegree);
   const sourceShare = target.weightedDegree / (source.weightedDegree + target.weightedDegree);
   return {
     source,
     target,
-    restLength: Math.max(computeRestLength(source), computeRestLength(target), clusterDistance),
-    maxExtension: MAX_RELATIVE_EXTENSION * contactDistance,
+    restLength: Math.max(computeRestLength(source), computeRestLength(target)),
+    maxExtension: computeMaxExtension(source.radius + target.radius, levelSize),
     sourceStiffness: stiffness * sourceShare,
     targetStiffness: stiffness * (1 - sourceShare),
   };
@@ -48,8 +59,8 @@ export function* createSprings(nodes: readonly LayoutNode[]): Steps<Spring[]> {
   yield* visitInSteps(nodes, (node) => {
     visitedNodes.add(node);
     node.neighbors.forEach((neighbor, index) => {
-      if (visitedNodes.has(neighbor))
-        springs.push(createSpring(node, neighbor, node.weights[index]));
+      if (!visitedNodes.has(neighbor)) return;
+      springs.push(createSpring(node, neighbor, node.weights[index], nodes.length));
     });
     return 4 * node.neighbors.length;
   });

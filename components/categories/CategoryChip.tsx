@@ -14,6 +14,7 @@ export function CategoryChip({ category, showsCount, ...chipProps }: Props): Rea
       role="checkbox"
       label={label}
       accessibilityLabel={showsCount ? `${label}, ${formatPersonCount(memberCount)}` : label}
+      count={showsCount ? memberCount : undefined}
       swatchColor={category.color}
       {...chipProps}
     />

@@ -1,3 +1,4 @@
+import { capitalizeFirstLetter } from '../formatting';
 import { getFirstName, getNameKey } from '../names';
 import type { Connection } from '../types';
 
@@ -40,4 +41,15 @@ export function getConnectionSentence<Person extends NamedPerson>(
 /** Returns "Sam introduced by Priya". */
 export function formatConnectionSentence(sentence: ConnectionSentence<NamedPerson>): string {
   return `${sentence.subjectName} ${sentence.predicate} ${sentence.objectName}`;
+}
+
+/** Returns the sentence, or only the label if it reads both ways, as in "Colleague". */
+export function describeConnection(
+  connection: ConnectionLabel,
+  first: NamedPerson,
+  second: NamedPerson,
+): string {
+  const sentence = getConnectionSentence(connection, first, second);
+  if (connection.label && !sentence.isDirected) return capitalizeFirstLetter(connection.label);
+  return formatConnectionSentence(sentence);
 }

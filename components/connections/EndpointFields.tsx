@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, spacing } from '../../constants/theme';
+import type { PersonSummary } from '../../domain/types';
+import { PersonRow } from '../search/PersonRow';
+import { Icon } from '../ui/Icon';
+import { InlineError } from '../ui/InlineError';
+import { Row } from '../ui/Row';
+import { RowGroup } from '../ui/RowGroup';
+
+export type EndpointField = 'sourceId' | 'targetId';
+
+type Props = {
+  source?: PersonSummary;
+  target?: PersonSummary;
+  errorMessage?: string | null;
+  onPress(field: EndpointField): void;
+};
+
+/** The two people of a connection. */
+export function EndpointFields({ source, target, errorMessage, onPress }: Props): ReactNode {
+  return (
+    <View style={styles.fields}>
+      <RowGroup>
+        <EndpointRow
+          person={source}
+          placeholder="Choose a person"
+          onPress={() => onPress('sourceId')}
+        />
+        <EndpointRow
+          person={target}
+          placeholder="Choose who they know"
+          onPress={() => onPress('targetId')}
+        />
+      </RowGroup>
+      <InlineError message={errorMessage} />
+    </View>
+  );
+}
+
+type EndpointRowProps = { person?: PersonSummary; placeholder: string; onPress(): void };
+
+function EndpointRow({ person, placeholder, onPress }: EndpointRowProps): ReactNode {
+  if (person) return <PersonRow person={person} onPress={onPress} />;
+  return (
+    <Row
+      title={placeholder}
+      leading={
+        <View style={styles.emptyAvatar}>
+          <Icon name="add" size={20} color={colors.accent} />
+        </View>
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.sm },
+  emptyAvatar: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.accentBorder,
+  },
+});

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes } from '../../constants/theme';
+import { formatInteger } from '../../domain/formatting';
 import { AppText } from './AppText';
 import { ColorSwatch } from './ColorSwatch';
 import { Icon, type IconName } from './Icon';
@@ -10,6 +11,8 @@ import { Touchable } from './Touchable';
 
 type Props = {
   label: string;
+  /** Follows `label` and is never truncated. */
+  count?: number;
   accessibilityLabel?: string;
   /** Without it, the chip is a compact, static badge. */
   onPress?(): unknown;
@@ -23,6 +26,7 @@ type Props = {
 
 export function Chip({
   label,
+  count,
   accessibilityLabel = label,
   onPress,
   role = 'button',
@@ -41,6 +45,11 @@ export function Chip({
       <AppText variant="captionStrong" color={color} numberOfLines={1} style={styles.label}>
         {label}
       </AppText>
+      {count !== undefined && (
+        <AppText variant="caption" color={isSelected ? colors.accent : colors.textTertiary}>
+          {formatInteger(count)}
+        </AppText>
+      )}
       {trailingIcon && <Icon name={trailingIcon} size={sizes.iconSmall} color={color} />}
     </View>
   );

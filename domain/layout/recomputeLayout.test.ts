@@ -4,7 +4,13 @@ import { recomputeLayout } from './recomputeLayout';
 import { completeSteps } from './steps';
 
 describe('recomputeLayout', () => {
-  const graph = buildTestGraph(['a', 'b', 'hidden'], createPath(['a', 'b', 'hidden']));
+  const graph = buildTestGraph(
+    ['a', 'b', 'hidden'],
+    [
+      ['a', 'b'],
+      ['b', 'hidden'],
+    ],
+  );
   const saved = { a: { x: 1000, y: 400 }, b: { x: 3000, y: 600 }, hidden: { x: 0, y: 0 } };
 
   it.each([

@@ -1,4 +1,4 @@
-import { type LayoutNode } from './layoutNode';
+import type { LayoutNode } from './layoutNode';
 import { type Steps, visitInSteps } from './steps';
 
 const STRENGTH = 0.27;

@@ -1,4 +1,4 @@
-import { type LayoutNode } from './layoutNode';
+import type { LayoutNode } from './layoutNode';
 import { applyRepulsion, updateNearbyNodes } from './repulsionForce';
 import { applySpring, createSprings } from './springForce';
 import { type Steps, visitInSteps } from './steps';

@@ -1,4 +1,4 @@
-import { type LayoutNode } from './layoutNode';
+import type { LayoutNode } from './layoutNode';
 import { PERSON_RADIUS } from './spacing';
 import { type Steps, visitInSteps } from './steps';
 

@@ -13,7 +13,8 @@ export type CategoryMembers = CategoryKey & { personIds: readonly string[] };
 
 const CATEGORY_TABLES = { group: 'groups', tag: 'tags' } as const;
 
-async function insertCategoryRow(
+/** Inserts within the caller's transaction. A group gets the least used color of the palette. */
+export async function insertCategoryRow(
   sql: SqlExecutor,
   { kind, id, name }: NamedCategory,
 ): Promise<void> {

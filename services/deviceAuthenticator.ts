@@ -1,1 +1,10 @@
-export type DeviceAuthenticator = object;
+/** "noPasscode" means that the phone has no passcode, and so no biometrics either. */
+export type AuthenticationResult = 'authenticated' | 'cancelled' | 'failed' | 'noPasscode';
+
+export type DeviceAuthenticator = {
+  hasPasscode(): Promise<boolean>;
+  /** Prompts for Face ID, a fingerprint or the device passcode. Never rejects. */
+  authenticate(promptMessage: string): Promise<AuthenticationResult>;
+  /** Hides the app's content in the app switcher. On Android this also blocks screenshots. */
+  setAppSwitcherProtection(isEnabled: boolean): Promise<void>;
+};

@@ -1,3 +1,65 @@
-export function AppLockRow(): null {
-  return null;
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import { APP_LOCK_ENABLED } from '../../domain/deviceValues';
+import { useDeviceValue } from '../../hooks/useDeviceValue';
+import { useServices } from '../../hooks/useServices';
+import { describeWriteError } from '../ui/describeWriteError';
+import { InlineError } from '../ui/InlineError';
+import { SwitchRow } from '../ui/SwitchRow';
+import { PasscodeRequiredDialog } from './PasscodeRequiredDialog';
+import { AUTHENTICATION_FAILED_MESSAGE } from './UnlockPrompt';
+import { useHasPasscode } from './useHasPasscode';
+
+export function AppLockRow(): ReactNode {
+  const { deviceAuthenticator } = useServices();
+  const hasPasscode = useHasPasscode();
+  const [isEnabled, saveIsEnabled] = useDeviceValue(APP_LOCK_ENABLED);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+
+  async function saveOrRevert(shouldEnable: boolean): Promise<void> {
+    const writeError = await saveIsEnabled(shouldEnable);
+    if (writeError === null) return;
+    setErrorMessage(describeWriteError(writeError));
+    await saveIsEnabled(!shouldEnable);
+  }
+
+  async function handleChange(shouldEnable: boolean): Promise<void> {
+    setErrorMessage(null);
+    const result = await deviceAuthenticator.authenticate(
+      shouldEnable ? 'Turn on the app lock' : 'Turn off the app lock',
+    );
+    if (result === 'cancelled') return;
+    if (result === 'failed') setErrorMessage(AUTHENTICATION_FAILED_MESSAGE);
+    else if (result === 'noPasscode' && shouldEnable) setIsDialogOpen(true);
+    else await saveOrRevert(shouldEnable);
+  }
+
+  const enabledSubtitle = hasPasscode
+    ? 'Locks after a minute away'
+    : 'Paused until this phone has a passcode';
+
+  return (
+    <>
+      <SwitchRow
+        icon="lock-closed-outline"
+        title="App lock"
+        subtitle={isEnabled ? enabledSubtitle : 'Face, fingerprint or passcode'}
+        isOn={isEnabled}
+        onChange={handleChange}
+      />
+      {errorMessage !== null && (
+        <View style={styles.error}>
+          <InlineError message={errorMessage} />
+        </View>
+      )}
+      {isDialogOpen && <PasscodeRequiredDialog onClose={() => setIsDialogOpen(false)} />}
+    </>
+  );
 }
+
+const styles = StyleSheet.create({
+  error: { paddingBottom: spacing.ms },
+});

@@ -1,6 +1,7 @@
 import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { PersonDraftPrompt } from '../components/people/form/PersonDraftPrompt';
 import { ReminderSynchronizer } from '../components/reminder/ReminderSynchronizer';
 import { QuickActionRouter } from '../components/shortcuts/QuickActionRouter';
 import { colors } from '../constants/theme';
@@ -20,6 +21,7 @@ export default function RootLayout(): ReactNode {
     <ThemeProvider value={NAVIGATION_THEME}>
       <Stack key={generation} screenOptions={{ headerShown: false }} />
       <QuickActionRouter />
+      <PersonDraftPrompt />
       <ReminderSynchronizer />
     </ThemeProvider>
   );

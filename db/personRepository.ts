@@ -1,9 +1,7 @@
-import {
-  EMPTY_PERSON_PROFILE,
-  getPersonDraftKey,
-  type PersonProfile,
-} from '../domain/people/personProfile';
+import { getPersonDraftKey } from '../domain/people/personDraft';
+import { EMPTY_PERSON_PROFILE, type PersonProfile } from '../domain/people/personProfile';
 import type { Database } from './database';
+import { deleteEntriesWithOnlyPerson } from './entryRepository';
 import { insertRows, updateRow } from './rowWriter';
 import type { SqlExecutor } from './sqlExecutor';
 
@@ -74,6 +72,7 @@ export function createPerson(database: Database, name: string): Promise<string> 
 /** Foreign keys cascade to connections, memberships, field values and entry attachments. */
 export function deletePerson(database: Database, personId: string): Promise<void> {
   return database.enqueueDeletion(async (sql) => {
+    await deleteEntriesWithOnlyPerson(sql, personId);
     await sql.runStatement('DELETE FROM people WHERE id = ?', [personId]);
     await deleteDraft(sql, personId);
   });

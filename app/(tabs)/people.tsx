@@ -1,7 +1,14 @@
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Screen } from '../../components/ui/Screen';
+import { PeopleScreen } from '../../components/people/list/PeopleScreen';
 
 export default function PeopleRoute(): ReactNode {
-  return <Screen />;
+  const { focusSearch } = useLocalSearchParams<{ focusSearch?: string }>();
+  return (
+    <PeopleScreen
+      shouldFocusSearch={focusSearch === '1'}
+      onSearchFocused={() => router.setParams({ focusSearch: undefined })}
+    />
+  );
 }

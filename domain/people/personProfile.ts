@@ -22,8 +22,3 @@ export const EMPTY_PERSON_PROFILE: PersonProfile = {
   tagIds: [],
   fieldValues: {},
 };
-
-/** Returns the device value key of the form's draft. `personId` is null for a new person. */
-export function getPersonDraftKey(personId: string | null): string {
-  return `personDraft:${personId ?? 'new'}`;
-}

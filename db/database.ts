@@ -31,6 +31,10 @@ export function createDatabase(
   const sql = createSqlExecutor(connection);
   let isStale = false;
 
+  function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
+    return enqueueTask(operation).catch((error) => Promise.reject(translateSqliteError(error)));
+  }
+
   async function runTransaction<Result>(task: SqlTask<Result>): Promise<Result> {
     if (isStale) throw new StaleWriteError('The write was issued for data that was replaced');
     let result: Result | undefined;
@@ -46,24 +50,25 @@ export function createDatabase(
       });
     } catch (error) {
       // SQLite rolls back by itself on a full disk; the failing ROLLBACK would mask that cause.
-      throw translateSqliteError(taskError ?? error);
+      throw taskError ?? error;
     }
     return result as Result;
   }
 
   async function runDeletion<Result>(task: SqlTask<Result>): Promise<Result> {
     const result = await runTransaction(task);
-    await sql.runScript('PRAGMA wal_checkpoint(TRUNCATE)');
+    // The write is committed, so it must not be reported as failed. The next deletion retries.
+    await sql.runScript('PRAGMA wal_checkpoint(TRUNCATE)').catch(() => undefined);
     return result;
   }
 
   return {
     createId,
-    enqueueRead: (task) => enqueueTask(() => task(sql)),
-    enqueueTransaction: (task) => enqueueTask(() => runTransaction(task)),
-    enqueueDeletion: (task) => enqueueTask(() => runDeletion(task)),
+    enqueueRead: (task) => enqueueOperation(() => task(sql)),
+    enqueueTransaction: (task) => enqueueOperation(() => runTransaction(task)),
+    enqueueDeletion: (task) => enqueueOperation(() => runDeletion(task)),
     enqueueReplacement: (task) =>
-      enqueueTask(async () => {
+      enqueueOperation(async () => {
         await runDeletion(task);
         isStale = true;
         return createDatabase(connection, createId, enqueueTask);

@@ -1,0 +1,17 @@
+import { MAX_BACKUP_BYTES, SCHEMA_VERSION } from '../../constants/limits';
+import { toLocalDate } from '../dates';
+import type { Snapshot } from '../types';
+
+export type BackupFile = { name: string; text: string };
+
+export function serializeBackup(snapshot: Snapshot, exportedAt: Date): BackupFile {
+  return {
+    name: `kithmap-backup-${toLocalDate(exportedAt)}.json`,
+    text: JSON.stringify({ schemaVersion: SCHEMA_VERSION, exportedAt, ...snapshot }),
+  };
+}
+
+/** Returns whether a restore would refuse `file` for its size. */
+export function exceedsSizeLimit(file: BackupFile): boolean {
+  return new TextEncoder().encode(file.text).byteLength > MAX_BACKUP_BYTES;
+}

@@ -1,6 +1,8 @@
 import {
   configureStore,
   createListenerMiddleware,
+  isRejectedWithValue,
+  type PayloadAction,
   type Store,
   type ThunkDispatch,
   type UnknownAction,
@@ -8,7 +10,9 @@ import {
 
 import type { Database } from '../db/database';
 import { getDeviceValues } from '../db/deviceValueRepository';
+import { CorruptDatabaseError } from '../db/errors';
 import { api, type StoreContext } from './api';
+import { recordUnexportedChange } from './backup';
 import { networkApi } from './networkApi';
 import { rootReducer, type RootState } from './rootReducer';
 import { settingsApi } from './settingsApi';
@@ -19,8 +23,12 @@ export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 /**
  * Creates a store over `database` and loads the queries that most screens share. They stay
  * subscribed for the store's lifetime, so the selectors in selectors.ts always have data.
+ * `onCorruption` is called once if a later query or mutation finds the file damaged.
  */
-export async function loadStore(database: Database): Promise<AppStore> {
+export async function loadStore(
+  database: Database,
+  onCorruption?: (error: CorruptDatabaseError) => void,
+): Promise<AppStore> {
   const context: StoreContext = { database };
   const listeners = createListenerMiddleware<RootState, AppDispatch>();
   const store = configureStore({
@@ -46,5 +54,21 @@ export async function loadStore(database: Database): Promise<AppStore> {
     store.dispatch(listTags.initiate()).unwrap(),
     store.dispatch(settingsApi.endpoints.getSettings.initiate()).unwrap(),
   ]);
+
+  listeners.startListening({
+    type: `${api.reducerPath}/executeMutation/fulfilled`,
+    effect: (_action, { dispatch }) => dispatch(recordUnexportedChange()),
+  });
+  listeners.startListening({
+    predicate: isCorruptionAction,
+    effect({ payload }, { unsubscribe }) {
+      unsubscribe();
+      onCorruption?.(payload);
+    },
+  });
   return store;
+}
+
+function isCorruptionAction(action: unknown): action is PayloadAction<CorruptDatabaseError> {
+  return isRejectedWithValue(action) && action.payload instanceof CorruptDatabaseError;
 }

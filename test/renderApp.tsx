@@ -9,6 +9,7 @@ import type { SqlConnection } from '../db/sqlConnection';
 import { createFakeServices, type FakeServices } from '../dev/fakes/fakeServices';
 import { openNodeConnection } from '../dev/node/openNodeConnection';
 import type { Snapshot } from '../domain/types';
+import { createFakeDatabaseService } from './createFakeDatabaseService';
 import { createTestDatabase } from './createTestDatabase';
 
 type RenderOptions = {
@@ -28,7 +29,7 @@ async function createSeededConnection(data?: Partial<Snapshot>) {
 export async function renderWithProviders(element: ReactNode, options: RenderOptions = {}) {
   const connection = options.connection ?? (await createSeededConnection(options.data));
   const fakes = options.fakes ?? createFakeServices();
-  const services = { ...fakes, databaseService: { openConnection: async () => connection } };
+  const services = { ...fakes, databaseService: createFakeDatabaseService(connection) };
 
   render(
     <AppProviders services={services}>

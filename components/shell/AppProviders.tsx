@@ -10,6 +10,7 @@ import { ServicesContext } from '../../hooks/useServices';
 import type { Services } from '../../services/services';
 import { AppLockGate } from '../lock/AppLockGate';
 import { DatabaseGate } from '../storage/DatabaseGate';
+import { RootErrorBoundary } from '../storage/RootErrorBoundary';
 import { OverlayHost } from '../ui/OverlayHost';
 import { ToastHost } from '../ui/ToastHost';
 import { TodayProvider } from './TodayProvider';
@@ -28,7 +29,9 @@ export function AppProviders({ services, children }: Props): ReactNode {
               <ToastHost>
                 <DatabaseGate>
                   <AppLockGate>
-                    <OverlayHost>{children}</OverlayHost>
+                    <RootErrorBoundary>
+                      <OverlayHost>{children}</OverlayHost>
+                    </RootErrorBoundary>
                   </AppLockGate>
                 </DatabaseGate>
               </ToastHost>

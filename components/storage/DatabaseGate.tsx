@@ -1,39 +1,56 @@
-import { randomUUID } from 'expo-crypto';
+import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Provider } from 'react-redux';
 
-import type { Database } from '../../db/database';
-import { initializeDatabase } from '../../db/initializeDatabase';
 import { DatabaseContext } from '../../hooks/useDatabaseContext';
 import { useServices } from '../../hooks/useServices';
-import { loadStore, type AppStore } from '../../store/loadStore';
+import { createDatabaseController, type DatabaseState } from '../../store/databaseController';
 import { useFontsSettled } from '../shell/useFontsSettled';
+import { DatabaseErrorScreen } from './DatabaseErrorScreen';
 
 type Props = { children: ReactNode };
 
+// In an effect this call could come after the splash screen has already hidden itself.
+SplashScreen.preventAutoHideAsync();
+
+/** Keeps the splash screen until the fonts and the database settle, then renders the outcome. */
 export function DatabaseGate({ children }: Props): ReactNode {
-  const { databaseService } = useServices();
+  const { backupFileService, databaseService } = useServices();
+  const [state, setState] = useState<DatabaseState>({ status: 'opening' });
+  const [controller] = useState(() => createDatabaseController(databaseService, setState));
   const areFontsSettled = useFontsSettled();
-  const [loaded, setLoaded] = useState<{ store: AppStore; generation: number } | null>(null);
+  const isSettled = areFontsSettled && state.status !== 'opening';
 
   useEffect(() => {
-    databaseService
-      .openConnection()
-      .then((connection) => initializeDatabase(connection, randomUUID))
-      .then(loadStore)
-      .then((store) => setLoaded({ store, generation: 0 }));
-  }, [databaseService]);
+    // If the deletion fails, the next launch repeats it.
+    backupFileService.deleteCachedFiles().catch(() => undefined);
+  }, [backupFileService]);
 
-  if (loaded === null || !areFontsSettled) return null;
-  const { store, generation } = loaded;
+  useEffect(() => {
+    controller.openDatabase();
+  }, [controller]);
 
-  async function switchDatabase(database: Database): Promise<void> {
-    setLoaded({ store: await loadStore(database), generation: generation + 1 });
+  useEffect(() => {
+    if (isSettled) SplashScreen.hide();
+  }, [isSettled]);
+
+  if (!isSettled) return null;
+
+  if (state.status === 'failed') {
+    return (
+      <DatabaseErrorScreen
+        error={state.error}
+        isCorruptionConfirmed={state.isCorruptionConfirmed}
+        controller={controller}
+      />
+    );
   }
 
   return (
-    <DatabaseContext value={{ generation, switchDatabase }}>
-      <Provider store={store}>{children}</Provider>
+    <DatabaseContext
+      value={{ generation: state.generation, switchDatabase: controller.switchDatabase }}
+    >
+      <Provider store={state.store}>{children}</Provider>
     </DatabaseContext>
   );
 }

@@ -32,6 +32,11 @@ export function createBrowserDatabaseService(name: string, scenario: Scenario): 
       localStorage.setItem(STORAGE_KEY, JSON.stringify(recentNames));
       return connection;
     },
+    // expo-sqlite cannot rename a database in a browser, so the preview overwrites it.
+    async replaceDamagedDatabase(populate) {
+      const connection = await openDatabaseAsync(name, { useNewConnection: true });
+      await populate(connection).finally(() => connection.closeAsync());
+    },
   };
 }
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { colors } from '../../constants/theme';
+import { colors, spacing } from '../../constants/theme';
 import { formatCategoryName, type Category } from '../../domain/categories/category';
 import { formatInteger } from '../../domain/formatting';
 import { getFirstName } from '../../domain/names';
@@ -33,7 +33,9 @@ export function CategorySheet({
   return (
     <Sheet
       title={formatCategoryName(category)}
-      headerAction={<IconButton icon="close" label="Close" onPress={onClose} />}
+      headerAction={
+        <IconButton icon="close" label="Close" onPress={onClose} style={styles.closeButton} />
+      }
       onClose={onClose}
     >
       {category.kind === 'group' && <GroupColorPicker group={category} />}
@@ -69,3 +71,7 @@ function describeMembers({ members }: Category): string {
   const unnamedCount = members.length - NAMED_MEMBER_COUNT;
   return unnamedCount > 0 ? `${names} and ${formatInteger(unnamedCount)} more` : names;
 }
+
+const styles = StyleSheet.create({
+  closeButton: { marginRight: -spacing.ms },
+});

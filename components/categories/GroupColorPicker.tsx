@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, groupColors, radii, sizes, spacing } from '../../constants/theme';
+import { colors, groupColors, radii, sizes } from '../../constants/theme';
 import type { Category } from '../../domain/categories/category';
 import { useSetGroupColorMutation } from '../../store/categoryApi';
-import { ColorSwatch } from '../ui/ColorSwatch';
 import { describeWriteError } from '../ui/describeWriteError';
 import { InlineError } from '../ui/InlineError';
 import { pickStyles } from '../ui/pickStyles';
@@ -31,7 +30,7 @@ export function GroupColorPicker({ group }: Props): ReactNode {
             style={styles.option}
           >
             <View style={pickStyles(styles, 'outline', { selected: option === selectedOption })}>
-              <ColorSwatch color={option.color} size={34} />
+              <View style={[styles.swatch, { backgroundColor: option.color }]} />
             </View>
           </Touchable>
         ))}
@@ -42,8 +41,9 @@ export function GroupColorPicker({ group }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  options: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs },
-  option: { width: '25%', minHeight: sizes.touchTarget, alignItems: 'center' },
+  options: { flexDirection: 'row', flexWrap: 'wrap' },
+  option: { width: '25%', minHeight: sizes.touchTarget },
+  swatch: { height: 34, borderRadius: radii.input },
   outline: {
     padding: 3,
     borderRadius: radii.card,

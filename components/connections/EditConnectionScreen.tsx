@@ -16,12 +16,7 @@ export function EditConnectionScreen({ connectionId }: Props): ReactNode {
   const [connection] = useState(() => connections.find(({ id }) => id === connectionId));
 
   if (connection === undefined) {
-    return (
-      <NotFoundScreen
-        title="This connection isn’t here"
-        message="It was removed, or one of the two people was deleted."
-      />
-    );
+    return <NotFoundScreen title="Connection not found" message="It may have been removed." />;
   }
 
   const storedInput = toConnectionInput(connection);

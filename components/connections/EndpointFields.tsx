@@ -2,8 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '../../constants/theme';
+import { formatLastMet } from '../../domain/formatting';
 import type { PersonSummary } from '../../domain/types';
-import { PersonRow } from '../search/PersonRow';
+import { useToday } from '../../hooks/useToday';
+import { usePersonCategories } from '../people/usePersonCategories';
+import { Avatar } from '../ui/Avatar';
 import { Icon } from '../ui/Icon';
 import { InlineError } from '../ui/InlineError';
 import { Row } from '../ui/Row';
@@ -42,7 +45,7 @@ export function EndpointFields({ source, target, errorMessage, onPress }: Props)
 type EndpointRowProps = { person?: PersonSummary; placeholder: string; onPress(): void };
 
 function EndpointRow({ person, placeholder, onPress }: EndpointRowProps): ReactNode {
-  if (person) return <PersonRow person={person} onPress={onPress} />;
+  if (person) return <SelectedPersonRow person={person} onPress={onPress} />;
   return (
     <Row
       title={placeholder}
@@ -51,6 +54,22 @@ function EndpointRow({ person, placeholder, onPress }: EndpointRowProps): ReactN
           <Icon name="add" size={20} color={colors.accent} />
         </View>
       }
+      onPress={onPress}
+    />
+  );
+}
+
+type SelectedPersonRowProps = { person: PersonSummary; onPress(): void };
+
+function SelectedPersonRow({ person, onPress }: SelectedPersonRowProps): ReactNode {
+  const { groups } = usePersonCategories(person);
+  const lastMetText = formatLastMet(person.lastMetDate, useToday());
+  return (
+    <Row
+      leading={<Avatar person={person} />}
+      title={person.name}
+      subtitle={[...groups.map((group) => group.name), lastMetText].join(' · ')}
+      numberOfLines={1}
       onPress={onPress}
     />
   );

@@ -16,6 +16,13 @@ describe('describeConnection', () => {
     },
   );
 
+  it('marks an English sentence with an Arabic subject as left-to-right', () => {
+    const connection = { label: 'mentors', labelSourcePersonId: 'noor' };
+    const noor = { id: 'noor', name: 'نور' };
+
+    expect(describeConnection(connection, noor, SAM)).toBe(`\u200e${noor.name} mentors Sam`);
+  });
+
   it('returns an undirected label without names', () => {
     const connection = { label: 'colleague', labelSourcePersonId: null };
 

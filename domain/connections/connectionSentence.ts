@@ -16,6 +16,8 @@ export type ConnectionSentence<Person> = {
 };
 
 const UNLABELED_PREDICATE = 'knows';
+const RIGHT_TO_LEFT_SCRIPT = /[\u0590-\u08ff]/;
+const LEFT_TO_RIGHT_MARK = '\u200e';
 
 /** Returns the first names, or the full names if the first names are equal. */
 export function getDistinctNames(first: NamedPerson, second: NamedPerson): [string, string] {
@@ -40,7 +42,11 @@ export function getConnectionSentence<Person extends NamedPerson>(
 
 /** Returns "Sam introduced by Priya". */
 export function formatConnectionSentence(sentence: ConnectionSentence<NamedPerson>): string {
-  return `${sentence.subjectName} ${sentence.predicate} ${sentence.objectName}`;
+  const { subjectName, predicate, objectName } = sentence;
+  const text = `${subjectName} ${predicate} ${objectName}`;
+  // Text takes the direction of its first letter, so an Arabic subject would be drawn last.
+  const needsMark = RIGHT_TO_LEFT_SCRIPT.test(subjectName) && !RIGHT_TO_LEFT_SCRIPT.test(predicate);
+  return needsMark ? LEFT_TO_RIGHT_MARK + text : text;
 }
 
 /** Returns the sentence, or only the label if it reads both ways, as in "Colleague". */

@@ -1,0 +1,101 @@
+import type { Graph, GraphEdge } from '../graph/buildGraph';
+import type { Group, Positions } from '../types';
+import type { Emphasis } from './drawing';
+import { findGroupRegions } from './findGroupRegions';
+import { isEdgeVisible, type NodeVisibility } from './mapFilter';
+import type { MapFocus } from './mapFocus';
+import type { MapLink, MapModel, MapNode } from './mapModel';
+import { resolveFocus, type FocusedSubgraph } from './resolveFocus';
+
+type ModelInput = {
+  graph: Graph;
+  positions: Positions;
+  groups: readonly Group[];
+  /** The result of the filter, indexed like `graph.nodes`. */
+  visibilities: readonly NodeVisibility[];
+  focus: MapFocus | null;
+};
+
+const MAX_UNCROWDED_COUNT = 300;
+/** People with at least this many connections rank equally. */
+const MAX_RANKED_CONNECTION_COUNT = 99;
+const MAX_CLOSENESS = 5;
+
+/** Returns null for a hidden node. The focus overrides the filter. */
+function getNodeEmphasis(
+  index: number,
+  visibility: NodeVisibility,
+  focused: FocusedSubgraph | null,
+): Emphasis | null {
+  if (focused?.nodeIndexes.has(index)) {
+    return focused.anchorIndexes.includes(index) ? 'highlighted' : 'normal';
+  }
+  if (visibility === 'hidden') return null;
+  return focused || visibility === 'dimmed' ? 'dimmed' : 'normal';
+}
+
+/** Returns null for a hidden edge. */
+function getEdgeEmphasis(
+  edge: GraphEdge,
+  visibilities: readonly NodeVisibility[],
+  focused: FocusedSubgraph | null,
+): Emphasis | null {
+  if (focused?.edges.has(edge)) return 'highlighted';
+  const source = visibilities[edge.sourceIndex];
+  const target = visibilities[edge.targetIndex];
+  if (source === 'matched' && target === 'matched') return focused ? 'dimmed' : 'normal';
+  return isEdgeVisible(source, target) ? 'dimmed' : null;
+}
+
+/** Ranks the people in focus first, then the closer ones, then the better connected ones. */
+function getLabelRank({ emphasis, closeness, connectionCount }: MapNode): number {
+  if (emphasis === 'highlighted') return 0;
+  const ranksPerCloseness = MAX_RANKED_CONNECTION_COUNT + 1;
+  const lastRank = (MAX_CLOSENESS - closeness + 1) * ranksPerCloseness;
+  return lastRank - Math.min(connectionCount, MAX_RANKED_CONNECTION_COUNT);
+}
+
+/** A bucket sort: on Hermes, a comparison sort of thousands of nodes costs more than the scene. */
+function sortByLabelRank(nodes: readonly (MapNode | null)[]): MapNode[] {
+  const buckets: MapNode[][] = [];
+  nodes.forEach((node) => {
+    if (node) (buckets[getLabelRank(node)] ??= []).push(node);
+  });
+  return buckets.flat();
+}
+
+/** Applies the filter and the focus to the people who have a position. */
+export function buildMapModel({ graph, positions, groups, visibilities, focus }: ModelInput): MapModel {
+  const focused = focus && resolveFocus(graph, focus);
+
+  const nodesByIndex = graph.nodes.map((person, index): MapNode | null => {
+    const emphasis = getNodeEmphasis(index, visibilities[index], focused);
+    const position = positions[person.id];
+    if (!emphasis || !position) return null;
+    const { id, name, closeness, groupIds } = person;
+    const { x, y } = position;
+    const connectionCount = graph.adjacency[index].length;
+    return { id, name, closeness, emphasis, x, y, index, connectionCount, groupIds };
+  });
+
+  const links: MapLink[] = [];
+  graph.edges.forEach((edge) => {
+    const source = nodesByIndex[edge.sourceIndex];
+    const target = nodesByIndex[edge.targetIndex];
+    const emphasis = source && target && getEdgeEmphasis(edge, visibilities, focused);
+    if (!emphasis) return;
+    const { id, label, labelSourcePersonId } = edge.connection;
+    links.push({ id, label, isDirected: labelSourcePersonId !== null, emphasis, source, target });
+  });
+
+  const nodes = sortByLabelRank(nodesByIndex);
+  const undimmedNodes = nodes.filter((node) => node.emphasis !== 'dimmed');
+  return {
+    nodes,
+    links,
+    regions: focused ? [] : findGroupRegions(undimmedNodes, groups),
+    framedNodes: focused ? undimmedNodes : nodes,
+    hasFocus: focused !== null,
+    isCrowded: undimmedNodes.length > MAX_UNCROWDED_COUNT,
+  };
+}

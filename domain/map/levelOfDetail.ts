@@ -1,0 +1,33 @@
+import type { MapModel } from './mapModel';
+
+export type LevelOfDetail = {
+  dotScale: number;
+  dimmedDotScale: number;
+  textScale: number;
+  /** Whether names and link labels are shown. Group names always are. */
+  hasLabels: boolean;
+};
+
+/** Below this zoom dots shrink, though more slowly than the distances between them. */
+const FULL_DOT_ZOOM = 0.6;
+const DOT_SHRINK_EXPONENT = 0.7;
+const MIN_DOT_SCALE = 0.1;
+/** The floor of the dot scale for this many undimmed people; it falls as their number grows. */
+const SPARSE_DOT_SCALE = 0.8;
+const SPARSE_NODE_COUNT = 12;
+const MAX_SPARSE_ENLARGEMENT = 3;
+const MIN_CROWDED_LABEL_ZOOM = 0.5;
+const FULL_TEXT_ZOOM = 0.5;
+const COMPACT_TEXT_SCALE = 0.88;
+
+export function getLevelOfDetail(model: MapModel, zoom: number): LevelOfDetail {
+  const nodeCount = model.framedNodes.length;
+  const zoomedDotScale = Math.max(MIN_DOT_SCALE, Math.min(1, (zoom / FULL_DOT_ZOOM) ** DOT_SHRINK_EXPONENT));
+  const minDotScale = SPARSE_DOT_SCALE * Math.min(1, Math.sqrt(SPARSE_NODE_COUNT / nodeCount));
+  return {
+    dotScale: Math.max(zoomedDotScale, Math.min(minDotScale, MAX_SPARSE_ENLARGEMENT * zoomedDotScale)),
+    dimmedDotScale: zoomedDotScale,
+    textScale: zoom < FULL_TEXT_ZOOM && nodeCount > SPARSE_NODE_COUNT ? COMPACT_TEXT_SCALE : 1,
+    hasLabels: !model.isCrowded || zoom >= MIN_CROWDED_LABEL_ZOOM,
+  };
+}

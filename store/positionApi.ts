@@ -1,0 +1,51 @@
+import { original, type ThunkDispatch, type UnknownAction } from '@reduxjs/toolkit';
+
+import { listPositions, saveInitialPositions, savePositions } from '../db/positionRepository';
+import type { Positions } from '../domain/types';
+import { api, createQueryFn } from './api';
+import type { RootState } from './rootReducer';
+
+type MutationLifecycle = {
+  dispatch: ThunkDispatch<RootState, unknown, UnknownAction>;
+  queryFulfilled: Promise<{ data: Positions }>;
+};
+
+const NO_POSITIONS: Positions = {};
+
+/** Merges the written positions into the cache, which is cheaper than reading all of them again. */
+async function cacheSavedPositions(_: Positions, lifecycle: MutationLifecycle): Promise<void> {
+  // The caller of the mutation reports a failure.
+  const result = await lifecycle.queryFulfilled.catch(() => null);
+  if (!result) return;
+  lifecycle.dispatch(
+    positionApi.util.updateQueryData('listPositions', undefined, (draft) =>
+      Object.freeze({ ...original(draft), ...result.data }),
+    ),
+  );
+}
+
+export const positionApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    listPositions: build.query<Positions, void>({
+      queryFn: createQueryFn(listPositions),
+      providesTags: ['Positions'],
+      structuralSharing: false,
+    }),
+    savePositions: build.mutation<Positions, Positions>({
+      queryFn: createQueryFn(savePositions),
+      onQueryStarted: cacheSavedPositions,
+    }),
+    saveInitialPositions: build.mutation<Positions, Positions>({
+      queryFn: createQueryFn(saveInitialPositions),
+      onQueryStarted: cacheSavedPositions,
+    }),
+  }),
+});
+
+export const { useListPositionsQuery } = positionApi;
+
+const selectPositionsResult = positionApi.endpoints.listPositions.select();
+
+export function selectPositions(state: RootState): Positions {
+  return selectPositionsResult(state).data ?? NO_POSITIONS;
+}

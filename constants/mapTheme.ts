@@ -40,3 +40,5 @@ export const nameStyles = {
 
 /** Drawn behind a label that lines or dots would otherwise run through. */
 export const LABEL_BACKING_COLOR = 'rgba(14, 13, 16, 0.72)';
+
+export const DOT_SPRING = { mass: 1, stiffness: 320, damping: 20 } as const;

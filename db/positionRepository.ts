@@ -9,7 +9,11 @@ export function listPositions(database: Database): Promise<Positions> {
   );
 }
 
-async function updatePositions(database: Database, positions: Positions, condition: string): Promise<Positions> {
+async function updatePositions(
+  database: Database,
+  positions: Positions,
+  condition: string,
+): Promise<Positions> {
   const rows = await database.enqueueTransaction((sql) =>
     sql.getRows<{ id: string }>(
       `UPDATE people SET x = position.value ->> 'x', y = position.value ->> 'y'

@@ -3,7 +3,9 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { buildMapModel } from '../domain/map/buildMapModel';
 import { selectMapFilterResult } from './mapFilter';
 import { selectMapFocus } from './mapFocusSlice';
+import { networkApi } from './networkApi';
 import { selectPositions } from './positionApi';
+import type { RootState } from './rootReducer';
 import { selectGraph, selectGroups } from './selectors';
 
 export const selectMapModel = createSelector(
@@ -13,3 +15,11 @@ export const selectMapModel = createSelector(
   // The default memoizer would keep earlier models alive.
   { memoize: lruMemoize },
 );
+
+const selectPeopleResult = networkApi.endpoints.listPeople.select();
+const selectConnectionsResult = networkApi.endpoints.listConnections.select();
+
+/** Whether the graph is about to change, because people or connections are being read again. */
+export function selectIsGraphRefreshing(state: RootState): boolean {
+  return selectPeopleResult(state).isLoading || selectConnectionsResult(state).isLoading;
+}

@@ -3,7 +3,7 @@ import { original, type ThunkDispatch, type UnknownAction } from '@reduxjs/toolk
 import { listPositions, saveInitialPositions, savePositions } from '../db/positionRepository';
 import type { Positions } from '../domain/types';
 import { api, createQueryFn } from './api';
-import type { RootState } from './rootReducer';
+import type { AppThunk, RootState } from './rootReducer';
 
 type MutationLifecycle = {
   dispatch: ThunkDispatch<RootState, unknown, UnknownAction>;
@@ -11,6 +11,8 @@ type MutationLifecycle = {
 };
 
 const NO_POSITIONS: Positions = {};
+/** Keeps a mutation's result out of the store, where nothing would ever release it. */
+const UNTRACKED = { track: false };
 
 /** Merges the written positions into the cache, which is cheaper than reading all of them again. */
 async function cacheSavedPositions(_: Positions, lifecycle: MutationLifecycle): Promise<void> {
@@ -24,7 +26,7 @@ async function cacheSavedPositions(_: Positions, lifecycle: MutationLifecycle): 
   );
 }
 
-export const positionApi = api.injectEndpoints({
+const positionApi = api.injectEndpoints({
   endpoints: (build) => ({
     listPositions: build.query<Positions, void>({
       queryFn: createQueryFn(listPositions),
@@ -48,4 +50,22 @@ const selectPositionsResult = positionApi.endpoints.listPositions.select();
 
 export function selectPositions(state: RootState): Positions {
   return selectPositionsResult(state).data ?? NO_POSITIONS;
+}
+
+/** Saves `positions` and resolves to those that they replaced. */
+export function replacePositions(positions: Positions): AppThunk<Promise<Positions>> {
+  return async (dispatch, getState) => {
+    const previousPositions = selectPositions(getState());
+    const saved = await dispatch(
+      positionApi.endpoints.savePositions.initiate(positions, UNTRACKED),
+    ).unwrap();
+    const replacedIds = Object.keys(saved).filter((id) => id in previousPositions);
+    return Object.fromEntries(replacedIds.map((id) => [id, previousPositions[id]]));
+  };
+}
+
+/** Saves the positions of the people who still have none, and resolves to those positions. */
+export function addPositions(positions: Positions): AppThunk<Promise<Positions>> {
+  return (dispatch) =>
+    dispatch(positionApi.endpoints.saveInitialPositions.initiate(positions, UNTRACKED)).unwrap();
 }

@@ -1,7 +1,1 @@
-import type { ReactNode } from 'react';
-
-import { Screen } from '../../components/ui/Screen';
-
-export default function MapRoute(): ReactNode {
-  return <Screen />;
-}
+export { MapScreen as default } from '../../components/map/MapScreen';

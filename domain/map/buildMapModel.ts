@@ -65,7 +65,13 @@ function sortByLabelRank(nodes: readonly (MapNode | null)[]): MapNode[] {
 }
 
 /** Applies the filter and the focus to the people who have a position. */
-export function buildMapModel({ graph, positions, groups, visibilities, focus }: ModelInput): MapModel {
+export function buildMapModel({
+  graph,
+  positions,
+  groups,
+  visibilities,
+  focus,
+}: ModelInput): MapModel {
   const focused = focus && resolveFocus(graph, focus);
 
   const nodesByIndex = graph.nodes.map((person, index): MapNode | null => {

@@ -37,7 +37,12 @@ function projectRegions(regions: readonly Region[], camera: Camera, bounds: Rect
 }
 
 /** Culls `model` to the overscan of `camera`, picks the level of detail and places the labels. */
-export function buildMapScene(model: MapModel, camera: Camera, frame: MapFrame, fontScale: number): MapScene {
+export function buildMapScene(
+  model: MapModel,
+  camera: Camera,
+  frame: MapFrame,
+  fontScale: number,
+): MapScene {
   const bounds = getSceneBounds(frame.size);
   const worldBounds = toWorldRect(camera, bounds);
   const detail = getLevelOfDetail(model, camera.scale);
@@ -69,5 +74,14 @@ export function buildMapScene(model: MapModel, camera: Camera, frame: MapFrame, 
     textScale,
   });
 
-  return { camera, bounds, dots, lines, regions, shapes: batchShapes(dots, lines), labels, textScale };
+  return {
+    camera,
+    bounds,
+    dots,
+    lines,
+    regions,
+    shapes: batchShapes(dots, lines),
+    labels,
+    textScale,
+  };
 }

@@ -57,7 +57,12 @@ export function translateCamera(camera: Camera, deltaX: number, deltaY: number):
 }
 
 /** Multiplies the scale by `factor`, keeping the world point under `focalPoint` in place. */
-export function zoomCamera(camera: Camera, focalPoint: Point, factor: number, minScale: number): Camera {
+export function zoomCamera(
+  camera: Camera,
+  focalPoint: Point,
+  factor: number,
+  minScale: number,
+): Camera {
   'worklet';
   const scale = clamp(camera.scale * factor, Math.min(minScale, camera.scale), MAX_SCALE);
   const worldPoint = toWorldPoint(camera, focalPoint);
@@ -68,8 +73,16 @@ export function clampCamera({ x, y, scale }: Camera, limits: CameraLimits): Came
   'worklet';
   const { contentBounds: content, anchorArea: area } = limits;
   return {
-    x: clamp(x, area.x - (content.x + content.width) * scale, area.x + area.width - content.x * scale),
-    y: clamp(y, area.y - (content.y + content.height) * scale, area.y + area.height - content.y * scale),
+    x: clamp(
+      x,
+      area.x - (content.x + content.width) * scale,
+      area.x + area.width - content.x * scale,
+    ),
+    y: clamp(
+      y,
+      area.y - (content.y + content.height) * scale,
+      area.y + area.height - content.y * scale,
+    ),
     scale,
   };
 }

@@ -9,7 +9,10 @@ export type DetachedDot = { dot: Dot; lines: Line[]; nameLabel: Label | undefine
  * Splits one dot, with its lines and their labels, from `scene`. All other labels stay where they
  * are. Returns null if the dot is not in the scene.
  */
-export function detachDot(scene: MapScene, dotId: string): { detached: DetachedDot; remainder: MapScene } | null {
+export function detachDot(
+  scene: MapScene,
+  dotId: string,
+): { detached: DetachedDot; remainder: MapScene } | null {
   const dot = scene.dots.find(({ id }) => id === dotId);
   if (!dot) return null;
 

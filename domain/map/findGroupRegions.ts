@@ -49,10 +49,13 @@ export function findGroupRegions(nodes: readonly MapNode[], groups: readonly Gro
     const members = membersByGroupId.get(group.id) ?? [];
     if (members.length < MIN_MEMBER_COUNT) return [];
     const region = { ...group, ...fitEllipse(members) };
-    const isScattered = region.radiusX * region.radiusY > members.length * MAX_RADIUS_PER_MEMBER ** 2;
+    const isScattered =
+      region.radiusX * region.radiusY > members.length * MAX_RADIUS_PER_MEMBER ** 2;
     const isLarge = members.length >= nodes.length * LARGE_GROUP_SHARE;
     if (isScattered || (isLarge && computeMemberShare(region, nodes) < MIN_MEMBER_SHARE)) return [];
     return [region];
   });
-  return regions.sort((first, second) => second.radiusX * second.radiusY - first.radiusX * first.radiusY);
+  return regions.sort(
+    (first, second) => second.radiusX * second.radiusY - first.radiusX * first.radiusY,
+  );
 }

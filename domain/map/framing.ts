@@ -58,7 +58,11 @@ export function computeFitCamera(points: readonly Point[], frame: MapFrame): Cam
 }
 
 /** Pans `camera` just enough to show `points`, or fits them if they need a smaller scale. */
-export function computeRevealCamera(camera: Camera, points: readonly Point[], frame: MapFrame): Camera {
+export function computeRevealCamera(
+  camera: Camera,
+  points: readonly Point[],
+  frame: MapFrame,
+): Camera {
   const bounds = computeBounds(points);
   const { x, y } = toScreenPoint(camera, bounds);
   const width = bounds.width * camera.scale;

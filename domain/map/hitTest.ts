@@ -6,7 +6,7 @@ import { containsPoint, createSquare } from './rect';
 import { createSpatialGrid } from './spatialGrid';
 
 /** A person whom one finger can move, in world coordinates. */
-export type DragTarget = Point & { id: string };
+export type DragTarget = Point & { id: string; name: string };
 
 export const TOUCH_RADIUS = sizes.touchTarget / 2;
 
@@ -36,7 +36,9 @@ export function findNearestPoint<Item extends Point>(
 /** Returns the id of the person whose name is at `worldPoint`, else that of the nearest dot. */
 export function findPersonAt(scene: MapScene, worldPoint: Point): string | null {
   const point = toScreenPoint(scene.camera, worldPoint);
-  const label = scene.labels.find(({ kind, rect }) => kind === 'name' && containsPoint(rect, point));
+  const label = scene.labels.find(
+    ({ kind, rect }) => kind === 'name' && containsPoint(rect, point),
+  );
   return (label ?? findNearestPoint(scene.dots, point, TOUCH_RADIUS))?.id ?? null;
 }
 
@@ -51,5 +53,5 @@ export function listDragTargets({ dots, camera }: MapScene): DragTarget[] {
   squares.forEach(grid.insertRect);
   return dots
     .filter((_, index) => camera.scale >= 1 || !grid.hasOverlap(squares[index], squares[index]))
-    .map((dot) => ({ id: dot.id, ...toWorldPoint(camera, dot) }));
+    .map((dot) => ({ id: dot.id, name: dot.name, ...toWorldPoint(camera, dot) }));
 }

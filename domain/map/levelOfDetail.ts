@@ -22,10 +22,16 @@ const COMPACT_TEXT_SCALE = 0.88;
 
 export function getLevelOfDetail(model: MapModel, zoom: number): LevelOfDetail {
   const nodeCount = model.framedNodes.length;
-  const zoomedDotScale = Math.max(MIN_DOT_SCALE, Math.min(1, (zoom / FULL_DOT_ZOOM) ** DOT_SHRINK_EXPONENT));
+  const zoomedDotScale = Math.max(
+    MIN_DOT_SCALE,
+    Math.min(1, (zoom / FULL_DOT_ZOOM) ** DOT_SHRINK_EXPONENT),
+  );
   const minDotScale = SPARSE_DOT_SCALE * Math.min(1, Math.sqrt(SPARSE_NODE_COUNT / nodeCount));
   return {
-    dotScale: Math.max(zoomedDotScale, Math.min(minDotScale, MAX_SPARSE_ENLARGEMENT * zoomedDotScale)),
+    dotScale: Math.max(
+      zoomedDotScale,
+      Math.min(minDotScale, MAX_SPARSE_ENLARGEMENT * zoomedDotScale),
+    ),
     dimmedDotScale: zoomedDotScale,
     textScale: zoom < FULL_TEXT_ZOOM && nodeCount > SPARSE_NODE_COUNT ? COMPACT_TEXT_SCALE : 1,
     hasLabels: !model.isCrowded || zoom >= MIN_CROWDED_LABEL_ZOOM,

@@ -1,0 +1,71 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { sizes, spacing } from '../../constants/theme';
+import { MapSearch } from '../recall/MapSearch';
+import { IconButton } from '../ui/IconButton';
+import { MapGuidance } from './MapGuidance';
+import { MapScrim } from './MapScrim';
+
+type Props = {
+  shownCount: number;
+  onFitPress(): void;
+  onLayoutPress(): unknown;
+  onHeightChange(height: number): void;
+};
+
+export function MapControls({
+  shownCount,
+  onFitPress,
+  onLayoutPress,
+  onHeightChange,
+}: Props): ReactNode {
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.ms) + spacing.xs;
+  return (
+    <View
+      testID="map-controls"
+      onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
+      style={[styles.controls, { paddingBottom }]}
+    >
+      <MapScrim edge="bottom" />
+      <IconButton
+        variant="raised"
+        icon="sparkles-outline"
+        label="Tidy up"
+        isDisabled={shownCount < 2}
+        onPress={onLayoutPress}
+        style={styles.layoutButton}
+      />
+      <View style={styles.row}>
+        <View style={styles.guidance}>
+          <MapGuidance shownCount={shownCount} onLayoutPress={onLayoutPress} />
+        </View>
+        <IconButton
+          variant="raised"
+          icon="scan-outline"
+          label="Fit to screen"
+          isDisabled={shownCount === 0}
+          onPress={onFitPress}
+        />
+      </View>
+      <View style={styles.row}>
+        <MapSearch />
+        <IconButton
+          variant="primary"
+          icon="add"
+          label="Add person"
+          onPress={() => router.push('/person/new')}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: spacing.sm, paddingHorizontal: spacing.md, pointerEvents: 'box-none' },
+  layoutButton: { alignSelf: 'flex-end' },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm, pointerEvents: 'box-none' },
+  guidance: { flex: 1, pointerEvents: 'box-none' },
+});

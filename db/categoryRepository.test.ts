@@ -1,5 +1,6 @@
 import { buildPerson } from '../test/builders';
 import { createTestDatabase } from '../test/createTestDatabase';
+import { expectRollbackAtEachStatement } from '../test/failureInjection';
 import {
   deleteCategory,
   findOrInsertCategory,
@@ -81,13 +82,25 @@ describe.each([
     ]);
   });
 
+  it('is unchanged if any statement of replacing its members fails', async () => {
+    await expectRollbackAtEachStatement(data, (failingDatabase) =>
+      setCategoryMembers(failingDatabase, { kind, id: 'work', personIds: ['eli'] }),
+    );
+  });
+
+  it('is unchanged if any statement of its deletion fails', async () => {
+    await expectRollbackAtEachStatement(data, (failingDatabase) =>
+      deleteCategory(failingDatabase, { kind, id: 'work' }),
+    );
+  });
+
   it('is deleted', async () => {
     await deleteCategory(database, { kind, id: 'work' });
 
     expect(await listNames()).toEqual(['École']);
   });
 
-  it('takes its memberships, but not its members, when it is deleted', async () => {
+  it('cascades its deletion to its memberships, not to its members', async () => {
     await deleteCategory(database, { kind, id: 'work' });
 
     expect(await listPersonSummaries(database)).toMatchObject([

@@ -1,6 +1,7 @@
 import type { ConnectionInput } from '../domain/connections/connectionInput';
 import { buildConnection, buildPerson } from '../test/builders';
 import { createTestDatabase } from '../test/createTestDatabase';
+import { expectRollbackAtEachStatement } from '../test/failureInjection';
 import {
   deleteConnection,
   DuplicateConnectionError,
@@ -111,6 +112,12 @@ describe('updateConnection', () => {
 });
 
 describe('deleteConnection', () => {
+  it('changes nothing if any of its statements fails', async () => {
+    await expectRollbackAtEachStatement({ people, connections }, (database) =>
+      deleteConnection(database, 'a-b'),
+    );
+  });
+
   it('deletes only the given connection', async () => {
     const database = await createTestDatabase({ people, connections });
 

@@ -1,9 +1,8 @@
-import { router } from 'expo-router';
-
 import type { PersonSet } from '../domain/map/mapFilter';
 import { useAppDispatch } from '../store/hooks';
 import { updateMapFilter } from '../store/mapFilter';
 import { setMapFocus } from '../store/mapFocusSlice';
+import { openTab } from './openTab';
 
 type MapNavigation = {
   /** Opens the map focused on one person, even if the filter hides them. */
@@ -12,22 +11,17 @@ type MapNavigation = {
   showPersonSetOnMap(personSet: PersonSet): void;
 };
 
-function openMapTab(): void {
-  if (router.canDismiss()) router.dismissTo('/');
-  else router.navigate('/');
-}
-
 export function useMapNavigation(): MapNavigation {
   const dispatch = useAppDispatch();
   return {
     showPersonOnMap(personId) {
       dispatch(setMapFocus({ kind: 'person', personId }));
-      openMapTab();
+      openTab('/');
     },
     showPersonSetOnMap(personSet) {
       dispatch(setMapFocus(null));
       dispatch(updateMapFilter({ groupIds: [], tagIds: [], personSet }));
-      openMapTab();
+      openTab('/');
     },
   };
 }

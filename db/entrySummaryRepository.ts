@@ -32,7 +32,8 @@ const PREVIEW_QUERY = `
 
 function buildTermCondition(termIndex: number): string {
   const term = `?1 ->> ${termIndex}`;
-  return `(instr(searchText, ${term}) OR id IN (
+  // On BLOBs, `instr` compares bytes without counting characters, which makes the scan faster.
+  return `(instr(CAST(searchText AS BLOB), CAST(${term} AS BLOB)) OR id IN (
     SELECT entryId FROM entryPeople WHERE instr(searchText, ${term})
     UNION ALL
     SELECT entryId FROM entryPeople

@@ -11,7 +11,7 @@ export default function EntryRoute(): ReactNode {
     return (
       <UnavailableDateScreen
         title="There’s no such day"
-        message="This link doesn’t lead to a date on the calendar."
+        message="This link doesn’t lead to a real date."
       />
     );
   }

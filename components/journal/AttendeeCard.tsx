@@ -63,7 +63,7 @@ export function AttendeeCard({
         <LongTextEditor
           variant="borderless"
           label={`Note about ${person.name}`}
-          placeholder="What did you talk about?"
+          placeholder={`What did you talk about with ${firstName}?`}
           initialText={initialNote}
           minHeight={sizes.touchTarget}
           autoFocus={autoFocus}

@@ -19,7 +19,7 @@ export function EntryForm({ draft, personId }: Props): ReactNode {
           key={draft.revision}
           variant="borderless"
           label="The day"
-          placeholder="What happened? What do you want to remember?"
+          placeholder="What do you want to remember?"
           initialText={draft.renderedContent.text}
           minHeight={MIN_EDITOR_HEIGHT}
           onChangeText={(text) => draft.updateText((content) => ({ ...content, text }))}

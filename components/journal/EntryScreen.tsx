@@ -30,8 +30,8 @@ export function EntryScreen({ date, personId }: Props): ReactNode {
   if (date > today && loadStatus === 'notFound' && isEmpty) {
     return (
       <UnavailableDateScreen
-        title="That day is still to come"
-        message={`You can write about ${formatLongDate(date)} once it’s here.`}
+        title="Still to come"
+        message={`${formatLongDate(date)} isn’t here yet. You can write about today or any earlier day.`}
       />
     );
   }

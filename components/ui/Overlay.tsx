@@ -23,6 +23,7 @@ export function Overlay(props: Props): ReactNode {
 function OpenOverlay({ label, onClose, children }: Props): ReactNode {
   const overlayId = useId();
   const { overlayIds, setOverlayIds } = useRequiredContext(OverlayStackContext, 'OverlayHost');
+  const isCovered = overlayIds.slice(0, -1).includes(overlayId);
   useBackButton(onClose);
 
   useEffect(() => {
@@ -36,9 +37,9 @@ function OpenOverlay({ label, onClose, children }: Props): ReactNode {
       <Animated.View
         key={overlayId}
         role="dialog"
-        aria-modal
+        aria-modal={!isCovered}
         aria-label={label}
-        aria-hidden={overlayIds.slice(0, -1).includes(overlayId)}
+        aria-hidden={isCovered}
         onAccessibilityEscape={onClose}
         entering={FadeIn.duration(durations.fast)}
         exiting={FadeOut.duration(durations.fast)}

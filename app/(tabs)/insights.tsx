@@ -1,7 +1,1 @@
-import type { ReactNode } from 'react';
-
-import { Screen } from '../../components/ui/Screen';
-
-export default function InsightsRoute(): ReactNode {
-  return <Screen />;
-}
+export { InsightsScreen as default } from '../../components/insights/InsightsScreen';

@@ -10,7 +10,7 @@ import { dumpTables } from './dumpTables';
 
 /**
  * Runs `operation` on `data` once for each statement that it issues, failing that statement, up to
- * and including COMMIT. Expects each failure to change nothing, and the last run to change the data.
+ * and including COMMIT. Expects each failure to change nothing, and a last run to succeed.
  */
 export async function expectRollbackAtEachStatement(
   data: Partial<Snapshot>,
@@ -19,29 +19,23 @@ export async function expectRollbackAtEachStatement(
   const connection = openNodeConnection();
   await createTestDatabase(data, connection);
   const initialTables = await dumpTables(connection);
-  const failedStatements: string[] = [];
 
-  /** Resolves to whether `operation` rejected. */
-  async function runWithFailure(failingIndex: number) {
-    let statementCount = 0;
+  let failedStatement = '';
+  for (let failingIndex = 0; failedStatement !== 'COMMIT'; failingIndex++) {
+    let statementIndex = 0;
     const failingConnection = interceptStatements(connection, (source) => {
-      if (statementCount++ !== failingIndex) return;
-      failedStatements.push(source);
+      if (statementIndex++ !== failingIndex) return;
+      failedStatement = source;
       throw new Error(`Injected failure at statement ${failingIndex}`);
     });
-    try {
-      await operation(createDatabase(failingConnection, randomUUID), failingConnection);
-      return false;
-    } catch (error) {
-      const wasFailureInjected = statementCount > failingIndex;
-      if (!wasFailureInjected) throw error;
-      return true;
-    }
-  }
 
-  for (let failingIndex = 0; await runWithFailure(failingIndex); failingIndex++) {
+    const result = operation(createDatabase(failingConnection, randomUUID), failingConnection);
+
+    await expect(result).rejects.toThrow();
+    expect(statementIndex).toBeGreaterThan(failingIndex);
     expect(await dumpTables(connection)).toEqual(initialTables);
   }
-  expect(failedStatements).toContain('COMMIT');
+
+  await operation(createDatabase(connection, randomUUID), connection);
   expect(await dumpTables(connection)).not.toEqual(initialTables);
 }

@@ -29,7 +29,7 @@ function ImportContent(): ReactNode {
       <ImportEmptyState
         icon="lock-closed-outline"
         title="Kithmap can’t see your contacts"
-        message="To pick people from them, allow Contacts in your phone’s settings. Only those you pick are copied."
+        message="Allow Contacts in your phone’s settings. Only the people you pick are copied."
         action={{ label: 'Open settings', onPress: contactsProvider.openSystemSettings }}
       />
     );
@@ -53,11 +53,11 @@ function ImportContent(): ReactNode {
     return (
       <ImportEmptyState
         icon="person-circle-outline"
-        title="No contacts to pick from"
+        title="No contacts yet"
         message={
           state.isLimited
             ? 'You haven’t shared any contacts with Kithmap yet.'
-            : 'There are no contacts on this phone yet.'
+            : 'This phone has no contacts to pick from.'
         }
         action={limitedAccessAction}
       />

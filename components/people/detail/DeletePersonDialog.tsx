@@ -13,7 +13,7 @@ function describeDeletion(connectionCount: number): string {
     connectionCount === 0
       ? 'details and notes'
       : `details, notes and ${formatCount(connectionCount, 'connection')}`;
-  return `This deletes their ${deletedData} for good, and takes them and their own notes off your journal entries. The text of each entry stays.`;
+  return `Their ${deletedData} will be gone for good. In your journal, the note under their name goes, and the text of each entry stays.`;
 }
 
 export function DeletePersonDialog({ person, onConfirm, onCancel }: Props): ReactNode {

@@ -7,6 +7,7 @@ import { useToday } from '../../../hooks/useToday';
 import { useAppSelector } from '../../../store/hooks';
 import { useDeletePersonMutation, useGetPersonProfileQuery } from '../../../store/personApi';
 import { selectPeopleById } from '../../../store/selectors';
+import { ConnectionsSection } from '../../connections/ConnectionsSection';
 import { PersonTimeline } from '../../journal/PersonTimeline';
 import { LastDiscussed } from '../../recall/LastDiscussed';
 import { BottomBar } from '../../ui/BottomBar';
@@ -76,6 +77,7 @@ export function PersonDetailScreen({ personId }: Props): ReactNode {
         <Card isAccented>
           <LastDiscussed personId={personId} />
         </Card>
+        <ConnectionsSection personId={personId} />
         {profile ? (
           <>
             <DetailsSection profile={profile} />

@@ -11,18 +11,22 @@ import { CategoryBadges } from './CategoryBadges';
 
 type Props = { person: PersonSummary };
 
-/** A longer name is set in smaller type. */
-const MAX_DISPLAY_NAME_LENGTH = 14;
+const MAX_DISPLAY_LENGTH = 14;
+const MAX_TITLE_LENGTH = 40;
+
+function getNameVariant(name: string): 'display' | 'title' | 'heading' {
+  if (name.length <= MAX_DISPLAY_LENGTH) return 'display';
+  return name.length <= MAX_TITLE_LENGTH ? 'title' : 'heading';
+}
 
 export function PersonHeader({ person }: Props): ReactNode {
   const today = useToday();
-  const nameVariant = person.name.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display';
   return (
     <View style={styles.header}>
       <View style={styles.identity}>
         <Avatar person={person} size={64} />
         <View style={styles.text}>
-          <AppText variant={nameVariant} role="heading">
+          <AppText variant={getNameVariant(person.name)} role="heading">
             {person.name}
           </AppText>
           <AppText variant="subtitle">

@@ -79,7 +79,7 @@ export function PersonFields({
       <LongTextEditor
         variant="boxed"
         label="Notes"
-        placeholder="What do you want to remember about them?"
+        placeholder="Anything worth remembering"
         autoFocus={shouldFocusNotes}
         initialText={form.initialNotes}
         onChangeText={form.setNotes}

@@ -8,11 +8,11 @@ export const lineStyles = {
 
 export const dotStyle = {
   strokeWidth: 1.5,
-  dimmedOpacity: 0.26,
+  dimmedOpacity: 0.24,
   /** The glow's radius, as a multiple of the dot's. */
   glowRatio: 2.5,
   glowOpacity: 0.42,
-  ringGap: 5.5,
+  ringGap: 7,
   ringWidth: 1.5,
   selectedScale: 1.25,
 } as const;

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '../../constants/theme';
+import { RestoreBackupButton } from '../backup/RestoreBackupButton';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -34,6 +35,7 @@ export function EmptyMap(): ReactNode {
           label="Import from Contacts"
           onPress={() => router.push('/import')}
         />
+        <RestoreBackupButton />
       </EmptyState>
       <View style={styles.footer}>
         <Icon name="lock-closed-outline" size={14} color={colors.textTertiary} />

@@ -3,6 +3,7 @@ import { getSceneBounds, toScreenPoint, toWorldRect, type Camera } from './camer
 import { createDot, type Dot, type Label, type Line, type Region } from './drawing';
 import type { MapFrame } from './framing';
 import { placeLabels } from './labels/placeLabels';
+import { shortenNames } from './labels/shortenNames';
 import { getLevelOfDetail } from './levelOfDetail';
 import type { MapModel, MapNode } from './mapModel';
 import { containsPoint, expandRect, intersectsSegment, type Rect } from './rect';
@@ -64,8 +65,9 @@ export function buildMapScene(
     .filter((link) => intersectsSegment(worldBounds, link.source, link.target))
     .map((link) => ({ source: getDot(link.source), target: getDot(link.target), link }));
   const regions = projectRegions(model.regions, camera, bounds);
+  const labeledDots = detail.hasLabels ? dots : [];
   const labels = placeLabels({
-    dots: detail.hasLabels ? dots : [],
+    dots: detail.hasShortNames ? shortenNames(labeledDots) : labeledDots,
     lines: detail.hasLabels ? lines : [],
     regions,
     bounds,

@@ -6,6 +6,7 @@ export type LevelOfDetail = {
   textScale: number;
   /** Whether names and link labels are shown. Group names always are. */
   hasLabels: boolean;
+  hasShortNames: boolean;
 };
 
 /** Below this zoom dots shrink, though more slowly than the distances between them. */
@@ -18,7 +19,9 @@ const SPARSE_NODE_COUNT = 12;
 const MAX_SPARSE_ENLARGEMENT = 3;
 const MIN_CROWDED_LABEL_ZOOM = 0.5;
 const FULL_TEXT_ZOOM = 0.5;
-const COMPACT_TEXT_SCALE = 0.88;
+const COMPACT_TEXT_SCALE = 0.9;
+const FULL_NAME_ZOOM = 0.45;
+const MAX_FULL_NAME_COUNT = 20;
 
 export function getLevelOfDetail(model: MapModel, zoom: number): LevelOfDetail {
   const nodeCount = model.framedNodes.length;
@@ -35,5 +38,6 @@ export function getLevelOfDetail(model: MapModel, zoom: number): LevelOfDetail {
     dimmedDotScale: zoomedDotScale,
     textScale: zoom < FULL_TEXT_ZOOM && nodeCount > SPARSE_NODE_COUNT ? COMPACT_TEXT_SCALE : 1,
     hasLabels: !model.isCrowded || zoom >= MIN_CROWDED_LABEL_ZOOM,
+    hasShortNames: zoom < FULL_NAME_ZOOM && nodeCount > MAX_FULL_NAME_COUNT,
   };
 }

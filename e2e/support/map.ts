@@ -26,7 +26,9 @@ export async function getElementCenter(locator: Locator): Promise<Point> {
 /** Returns where a labeled person's dot is on the page, once the camera has come to rest. */
 export async function getDotCenter(page: Page, name: string): Promise<Point> {
   const labelTestId = await getNameLabel(page, name).getAttribute('data-testid');
-  const glow = page.getByTestId('map-canvas').getByTestId(labelTestId.replace('label-name', 'glow'));
+  const glow = page
+    .getByTestId('map-canvas')
+    .getByTestId(labelTestId.replace('label-name', 'glow'));
   let previousCenter: Point;
   let center = await getElementCenter(glow);
   do {

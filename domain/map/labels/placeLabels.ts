@@ -1,7 +1,9 @@
 import type { Dot, Label, Line, Region } from '../drawing';
 import { containsPoint, type Rect } from '../rect';
 import { createLabelSpace } from './labelSpace';
-import { placeGroupName, placeLinkLabel, placeName } from './placeLabel';
+import { placeGroupName } from './placeGroupName';
+import { placeLinkLabel } from './placeLinkLabel';
+import { placeName } from './placeName';
 
 type LabelInput = {
   /** In descending priority. */
@@ -28,9 +30,8 @@ const MAX_DOT_COUNT_FOR_DIMMED_NAMES = 36;
 export function placeLabels(input: LabelInput): Label[] {
   const { dots, regions, bounds, visibleArea, obstacles, textScale } = input;
   const lines = input.lines.filter((line) => line.link.emphasis !== 'dimmed');
-  const space = createLabelSpace(bounds, dots, lines);
+  const space = createLabelSpace(bounds, visibleArea, dots, lines);
   obstacles.forEach(space.reserveRect);
-  const context = { space, visibleArea, textScale };
   const labels: Label[] = [];
 
   function runPass<Item>(items: readonly Item[], placeItem: (item: Item) => Label | null): void {
@@ -43,16 +44,16 @@ export function placeLabels(input: LabelInput): Label[] {
   }
 
   const placeNames = (namedDots: readonly Dot[]): void =>
-    runPass(namedDots, (dot) => placeName(dot, context));
+    runPass(namedDots, (dot) => placeName(dot, space, textScale));
   const isDimmed = (dot: Dot): boolean => dot.emphasis === 'dimmed';
   const hasLabelInView = ({ source, target, link }: Line): boolean =>
     link.label !== null &&
     containsPoint(visibleArea, { x: (source.x + target.x) / 2, y: (source.y + target.y) / 2 });
   const dotsInView = dots.filter((dot) => containsPoint(visibleArea, dot));
 
+  runPass(regions, (region) => placeGroupName(region, dots.length === 0, space, textScale));
   placeNames(dotsInView.filter((dot) => !isDimmed(dot)));
-  runPass(regions, (region) => placeGroupName(region, dots.length === 0, context));
-  runPass(lines.filter(hasLabelInView), (line) => placeLinkLabel(line, context));
+  runPass(lines.filter(hasLabelInView), (line) => placeLinkLabel(line, space, textScale));
   placeNames(dots.filter((dot) => !isDimmed(dot) && !containsPoint(visibleArea, dot)));
   if (dotsInView.length <= MAX_DOT_COUNT_FOR_DIMMED_NAMES) {
     const dimmedDots = dotsInView.filter(isDimmed);

@@ -1,4 +1,4 @@
-import { getInitials, getNameKey } from './names';
+import { getFirstName, getInitials, getNameKey } from './names';
 
 it.each([
   ['Sam Rivera', 'SR'],
@@ -14,4 +14,14 @@ it.each([
 
 it.each([' CAFÉ ', 'Cafe\u0301'])('gives %j the name key of café', (name) => {
   expect(getNameKey(name)).toBe('café');
+});
+
+it.each([
+  ['Sam Rivera', 'Sam'],
+  ['🌻 Sunny', 'Sunny'],
+  ['Dr. Ada Lin', 'Ada'],
+  ['Mrs. Smith', 'Mrs. Smith'],
+  ['Sam’s mom', 'Sam’s mom'],
+])('takes the first name of %s to be %s', (name, expectedFirstName) => {
+  expect(getFirstName(name)).toBe(expectedFirstName);
 });

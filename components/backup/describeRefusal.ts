@@ -22,7 +22,7 @@ export function describeRefusal(error: unknown): { title: string; message: strin
   if (error instanceof TruncatedBackupError) {
     return {
       title: 'This backup is cut short',
-      message: 'Part of the file is missing or unreadable. Copy or download it again.',
+      message: 'The end of the file is missing. Copy or download it again.',
     };
   }
   if (error instanceof NewerBackupError) {
@@ -53,6 +53,7 @@ function describeLocation({ section, name, date }: DamageLocation): string {
   const person = name ?? 'someone';
   const entry = date ? `the journal entry for ${formatLongDate(date)}` : 'a journal entry';
   const descriptions: Record<DamageLocation['section'], string> = {
+    syntax: 'its contents, which may have been edited',
     exportedAt: 'its date',
     people: `${person}’s details`,
     connections: `one of ${person}’s connections`,

@@ -2,7 +2,7 @@ import type { LocalDate, Snapshot } from '../types';
 
 /** What identifies an invalid part of a backup to the user. */
 export type DamageLocation = {
-  section: keyof Snapshot | 'exportedAt';
+  section: keyof Snapshot | 'exportedAt' | 'syntax';
   /** The row's own name, or the name of a person whom it references. */
   name?: string;
   /** The date of the entry that the row is or references. */

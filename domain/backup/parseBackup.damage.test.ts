@@ -99,6 +99,12 @@ it.each([
   expect(findDamage(buildBackupText({ [section]: value }))).toEqual({ section });
 });
 
+it('refuses a complete file with a syntax error', () => {
+  const text = buildBackupText().replace('"closeness":5', '"closeness":NaN');
+
+  expect(findDamage(text)).toEqual({ section: 'syntax' });
+});
+
 describe('the location of the damage', () => {
   it('names a damaged person', () => {
     expect(findDamage(changeFirstRow('people', { closeness: 0 }))?.name).toBe('Sam Rivera');

@@ -76,6 +76,10 @@ it('refuses every prefix that includes the first key as truncated', () => {
   }
 });
 
+it('ignores braces in text when it decides that a file is truncated', () => {
+  expect(() => parseBackup('{"people":[{"notes":"\\"}}')).toThrow(TruncatedBackupError);
+});
+
 it('refuses a newer schemaVersion before it checks any row', () => {
   const text = buildBackupText({ schemaVersion: 2, people: [{ fullName: 'Sam' }] });
 

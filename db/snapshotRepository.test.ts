@@ -3,6 +3,8 @@ import { buildFullSnapshot } from '../test/buildFullSnapshot';
 import { createTestDatabase } from '../test/createTestDatabase';
 import { expectRollbackAtEachStatement } from '../test/failureInjection';
 import { getDeviceValues, setDeviceValue } from './deviceValueRepository';
+import { StaleWriteError } from './errors';
+import { savePositions } from './positionRepository';
 import { getRowCounts, getSnapshot, restoreSnapshot } from './snapshotRepository';
 
 describe('getSnapshot', () => {
@@ -58,6 +60,18 @@ describe('restoreSnapshot', () => {
     await restoreSnapshot(await createTestDatabase(), buildSnapshot({ people }), onProgress);
 
     expect(onProgress.mock.calls).toEqual([[0.4], [0.8], [1]]);
+  });
+
+  it('discards a position that is saved while it runs', async () => {
+    const database = await createTestDatabase({ people: [buildPerson({ id: 'sam' })] });
+    let positionWrite: Promise<unknown> | undefined;
+
+    const restoredDatabase = await restoreSnapshot(database, buildFullSnapshot(), () => {
+      positionWrite ??= savePositions(database, { sam: { x: 500, y: 500 } });
+    });
+
+    await expect(positionWrite).rejects.toThrow(StaleWriteError);
+    expect(await getSnapshot(restoredDatabase)).toEqual(buildFullSnapshot());
   });
 
   it('changes nothing if any statement fails', async () => {

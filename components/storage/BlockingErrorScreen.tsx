@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState } from '../ui/EmptyState';
 import { FormFooter } from '../ui/FormFooter';
@@ -15,14 +15,15 @@ type Props = ErrorDescription & { children: ReactNode };
 
 /** Shows instead of the app, so it hosts its own overlays. */
 export function BlockingErrorScreen({ children, ...description }: Props): ReactNode {
+  const insets = useSafeAreaInsets();
   return (
     <OverlayHost>
       <Screen>
-        <SafeAreaView edges={['top']} style={styles.body}>
+        <View style={[styles.body, { paddingTop: insets.top }]}>
           <ScreenScrollView>
             <EmptyState titleVariant="display" {...description} />
           </ScreenScrollView>
-        </SafeAreaView>
+        </View>
         <FormFooter>{children}</FormFooter>
       </Screen>
     </OverlayHost>

@@ -27,9 +27,9 @@ export const tintStyle = {
 
 /** In points, at a text scale of 1. */
 export const labelMetrics = {
-  name: { fontSize: 13, height: 17, letterSpacing: 0, paddingX: 2, maxWidth: 140 },
+  name: { fontSize: 13, height: 15.5, letterSpacing: 0, paddingX: 2, maxWidth: 140 },
   link: { fontSize: 11, height: 19, letterSpacing: 0, paddingX: 7, maxWidth: 124 },
-  group: { fontSize: 11, height: 18, letterSpacing: 2, paddingX: 6, maxWidth: 190 },
+  group: { fontSize: 11, height: 21, letterSpacing: 2, paddingX: 7, maxWidth: 190 },
 } as const;
 
 export const nameStyles = {

@@ -47,6 +47,7 @@ export function GraphDrawing({ size, nodes, links, dotScale = 1 }: Props): React
     bounds,
     visibleArea: bounds,
     obstacles: [],
+    isOverview: false,
     textScale,
   });
 

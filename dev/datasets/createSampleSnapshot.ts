@@ -5,6 +5,7 @@ import type { FieldType, LocalDate, Snapshot } from '../../domain/types';
 import { DIRECTED_LABELS, SAMPLE_CONNECTIONS } from './sampleConnections';
 import { SAMPLE_ENTRIES } from './sampleEntries';
 import { SAMPLE_PEOPLE, type SamplePerson } from './samplePeople';
+import { SAMPLE_POSITIONS } from './samplePositions';
 
 const GROUP_NAMES = ['Northwind', 'Studio', 'Climbing', 'Founders'];
 const TAG_NAMES = ['buyer', 'referrer', 'Lisbon', 'mentor', 'supplier'];
@@ -31,8 +32,7 @@ export function createSampleSnapshot(today: LocalDate): Snapshot {
       phone: person.phone ?? null,
       email: person.email ?? null,
       contactRef: null,
-      x: null,
-      y: null,
+      ...SAMPLE_POSITIONS[getFirstName(person.name)],
       overdueDaysOverride: null,
       isOverdueExempt: false,
       createdAt,

@@ -101,6 +101,7 @@ export function buildMapModel({
     links,
     regions: focused ? [] : findGroupRegions(undimmedNodes, groups),
     framedNodes: focused ? undimmedNodes : nodes,
+    personCount: graph.nodes.length,
     hasFocus: focused !== null,
     isCrowded: undimmedNodes.length > MAX_UNCROWDED_COUNT,
   };

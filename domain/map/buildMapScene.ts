@@ -4,8 +4,8 @@ import { createDot, type Dot, type Label, type Line, type Region } from './drawi
 import type { MapFrame } from './framing';
 import { placeLabels } from './labels/placeLabels';
 import { shortenNames } from './labels/shortenNames';
-import { getLevelOfDetail } from './levelOfDetail';
-import type { MapModel, MapNode } from './mapModel';
+import { getLevelOfDetail, type LevelOfDetail } from './levelOfDetail';
+import type { MapLink, MapModel, MapNode } from './mapModel';
 import { containsPoint, expandRect, intersectsSegment, type Rect } from './rect';
 
 /** What is drawn for one camera, in the screen coordinates of that camera. */
@@ -21,8 +21,46 @@ export type MapScene = {
   textScale: number;
 };
 
+/** More lines than this read only as a haze, which a sample of them draws just as well. */
+const MAX_LINE_COUNT = 3000;
 const MAX_REGION_COUNT = 24;
 const MIN_REGION_RADIUS = 10;
+
+/** Returns an even sample of `links` that keeps every highlighted one. */
+function sampleLinks(links: readonly MapLink[]): readonly MapLink[] {
+  const stride = Math.ceil(links.length / MAX_LINE_COUNT);
+  if (stride <= 1) return links;
+  return links.filter((link, index) => index % stride === 0 || link.emphasis === 'highlighted');
+}
+
+function projectGraph(
+  model: MapModel,
+  camera: Camera,
+  bounds: Rect,
+  detail: LevelOfDetail,
+): Pick<MapScene, 'dots' | 'lines'> {
+  const worldBounds = toWorldRect(camera, bounds);
+  const dotsByIndex = new Array<Dot | null>(model.personCount).fill(null);
+
+  function projectNode(node: MapNode): Dot {
+    const dotScale = node.emphasis === 'dimmed' ? detail.dimmedDotScale : detail.dotScale;
+    const dot = createDot(node, toScreenPoint(camera, node), dotScale);
+    dotsByIndex[node.index] = dot;
+    return dot;
+  }
+
+  const dots = model.nodes.filter((node) => containsPoint(worldBounds, node)).map(projectNode);
+  const links =
+    dots.length === model.nodes.length
+      ? model.links
+      : model.links.filter((link) => intersectsSegment(worldBounds, link.source, link.target));
+  const lines = sampleLinks(links).map((link) => ({
+    source: dotsByIndex[link.source.index] ?? projectNode(link.source),
+    target: dotsByIndex[link.target.index] ?? projectNode(link.target),
+    link,
+  }));
+  return { dots, lines };
+}
 
 function projectRegions(regions: readonly Region[], camera: Camera, bounds: Rect): Region[] {
   return regions
@@ -45,25 +83,10 @@ export function buildMapScene(
   fontScale: number,
 ): MapScene {
   const bounds = getSceneBounds(frame.size);
-  const worldBounds = toWorldRect(camera, bounds);
   const detail = getLevelOfDetail(model, camera.scale);
   const textScale = detail.textScale * fontScale;
 
-  const dotsByNode = new Map<MapNode, Dot>();
-  function getDot(node: MapNode): Dot {
-    let dot = dotsByNode.get(node);
-    if (!dot) {
-      const dotScale = node.emphasis === 'dimmed' ? detail.dimmedDotScale : detail.dotScale;
-      dot = createDot(node, toScreenPoint(camera, node), dotScale);
-      dotsByNode.set(node, dot);
-    }
-    return dot;
-  }
-
-  const dots = model.nodes.filter((node) => containsPoint(worldBounds, node)).map(getDot);
-  const lines = model.links
-    .filter((link) => intersectsSegment(worldBounds, link.source, link.target))
-    .map((link) => ({ source: getDot(link.source), target: getDot(link.target), link }));
+  const { dots, lines } = projectGraph(model, camera, bounds, detail);
   const regions = projectRegions(model.regions, camera, bounds);
   const labeledDots = detail.hasLabels ? dots : [];
   const labels = placeLabels({
@@ -74,6 +97,7 @@ export function buildMapScene(
     visibleArea: frame.freeArea,
     obstacles: frame.obstacles,
     textScale,
+    isOverview: detail.isOverview,
   });
 
   return {

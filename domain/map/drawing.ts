@@ -47,7 +47,7 @@ export type Region = Point & {
 export type Label = { id: string; text: string; rect: Rect } & (
   | { kind: 'name'; emphasis: Emphasis; align: LabelAlignment; hasBacking: boolean }
   | { kind: 'link'; emphasis: Emphasis }
-  | { kind: 'group'; color: string; hasBacking: boolean }
+  | { kind: 'group'; color: string; isPill: boolean }
 );
 
 export type LabelAlignment = 'start' | 'center' | 'end';
@@ -61,4 +61,12 @@ export function createDot(subject: DotSubject, { x, y }: Point, dotScale: number
 /** Returns the radius of `dot` including its ring. */
 export function getOuterRadius(dot: Dot): number {
   return dot.emphasis === 'highlighted' ? dot.radius + dotStyle.ringGap : dot.radius;
+}
+
+/** `fraction` runs from 0 at the source of the line to 1 at its target. */
+export function getPointAlong({ source, target }: Line, fraction: number): Point {
+  return {
+    x: source.x + (target.x - source.x) * fraction,
+    y: source.y + (target.y - source.y) * fraction,
+  };
 }

@@ -46,12 +46,12 @@ export function findPersonAt(scene: MapScene, worldPoint: Point): string | null 
  * Returns the dots that have a finger's room around them. From 100% zoom it returns all of them,
  * so that two people who were dropped on one spot can be separated again.
  */
-export function listDragTargets({ dots, camera }: MapScene): DragTarget[] {
+export function listDragTargets({ dots, camera, bounds }: MapScene): DragTarget[] {
   if (dots.length > MAX_DRAG_TARGET_COUNT) return [];
-  const grid = createSpatialGrid();
+  const grid = createSpatialGrid(bounds);
   const squares = dots.map((dot) => createSquare(dot, FINGER_WIDTH / 2));
   squares.forEach(grid.insertRect);
   return dots
-    .filter((_, index) => camera.scale >= 1 || !grid.hasOverlap(squares[index], squares[index]))
+    .filter((_, index) => camera.scale >= 1 || !grid.findOverlap(squares[index], squares[index]))
     .map((dot) => ({ id: dot.id, name: dot.name, ...toWorldPoint(camera, dot) }));
 }

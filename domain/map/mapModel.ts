@@ -20,6 +20,8 @@ export type MapModel = {
   regions: Region[];
   /** The people whom the camera fits: those in focus, otherwise everyone shown. */
   framedNodes: MapNode[];
+  /** Counts hidden people too, so it exceeds every `MapNode.index`. */
+  personCount: number;
   hasFocus: boolean;
   /** Whether more than 300 people are shown undimmed. */
   isCrowded: boolean;

@@ -3,38 +3,48 @@ import { intersectsRect, type Rect } from './rect';
 /** Finds overlaps among rectangles without comparing every pair. */
 export type SpatialGrid = {
   insertRect(rect: Rect): void;
-  hasOverlap(rect: Rect, ignoredRect?: Rect): boolean;
+  removeRect(rect: Rect): void;
+  /** Returns one inserted rectangle that overlaps `rect`, or null if there is none. */
+  findOverlap(rect: Rect, ignoredRect?: Rect): Rect | null;
 };
 
-const CELL_SIZE = 64;
-/** Larger than the number of columns in any scene. */
-const ROW_STRIDE = 1024;
+/** Cells have about the shape of a label. */
+const CELL_WIDTH = 96;
+const CELL_HEIGHT = 32;
 
-function listCellKeys({ x, y, width, height }: Rect): number[] {
-  const firstColumn = Math.floor(x / CELL_SIZE);
-  const keys: number[] = [];
-  for (let row = Math.floor(y / CELL_SIZE); row * CELL_SIZE <= y + height; row++) {
-    for (let column = firstColumn; column * CELL_SIZE <= x + width; column++) {
-      keys.push(row * ROW_STRIDE + column);
+/** The parts of a rectangle that lie outside `bounds` are ignored. */
+export function createSpatialGrid(bounds: Rect): SpatialGrid {
+  const columnCount = Math.ceil(bounds.width / CELL_WIDTH);
+  const rowCount = Math.ceil(bounds.height / CELL_HEIGHT);
+  const cells = Array.from({ length: columnCount * rowCount }, (): Rect[] => []);
+
+  function listCells({ x, y, width, height }: Rect): Rect[][] {
+    const startColumn = Math.max(0, Math.floor((x - bounds.x) / CELL_WIDTH));
+    const startRow = Math.max(0, Math.floor((y - bounds.y) / CELL_HEIGHT));
+    const endColumn = (x + width - bounds.x) / CELL_WIDTH;
+    const endRow = (y + height - bounds.y) / CELL_HEIGHT;
+    const touchedCells: Rect[][] = [];
+    for (let row = startRow; row < endRow && row < rowCount; row++) {
+      for (let column = startColumn; column < endColumn && column < columnCount; column++) {
+        touchedCells.push(cells[row * columnCount + column]);
+      }
     }
+    return touchedCells;
   }
-  return keys;
-}
 
-export function createSpatialGrid(): SpatialGrid {
-  const cells = new Map<number, Rect[]>();
   return {
-    insertRect(rect) {
-      listCellKeys(rect).forEach((key) => {
-        const cell = cells.get(key);
-        if (cell) cell.push(rect);
-        else cells.set(key, [rect]);
-      });
-    },
-    hasOverlap(rect, ignoredRect) {
-      const isOverlapping = (other: Rect): boolean =>
-        other !== ignoredRect && intersectsRect(rect, other);
-      return listCellKeys(rect).some((key) => cells.get(key)?.some(isOverlapping));
+    insertRect: (rect) => listCells(rect).forEach((cell) => cell.push(rect)),
+    removeRect: (rect) => listCells(rect).forEach((cell) => cell.splice(cell.indexOf(rect), 1)),
+    findOverlap(rect, ignoredRect) {
+      const touchedCells = listCells(rect);
+      for (let cellIndex = 0; cellIndex < touchedCells.length; cellIndex++) {
+        const cell = touchedCells[cellIndex];
+        for (let index = 0; index < cell.length; index++) {
+          const other = cell[index];
+          if (other !== ignoredRect && intersectsRect(rect, other)) return other;
+        }
+      }
+      return null;
     },
   };
 }

@@ -8,6 +8,8 @@ import { pickStyles } from '../../ui/pickStyles';
 
 type Props = Omit<ViewProps, 'style'> & { label: Label; textScale: number };
 
+const LINE_HEIGHT_RATIO = 1.19;
+
 function getTextStyle(label: Label): TextStyle {
   switch (label.kind) {
     case 'name':
@@ -27,13 +29,14 @@ export function DrawingLabel({ label, textScale, ...viewProps }: Props): ReactNo
   const { x: left, y: top, width, height } = label.rect;
   const { fontSize, letterSpacing, paddingX } = labelMetrics[label.kind];
   const boxStyle = pickStyles(styles, 'box', label.kind === 'name' ? label.align : 'center', {
-    pill: label.kind === 'link',
+    pill: label.kind === 'link' || (label.kind === 'group' && label.isPill),
     highlightedPill: label.kind === 'link' && label.emphasis === 'highlighted',
   });
   const scaledStyle = {
     fontSize: fontSize * textScale,
+    lineHeight: fontSize * LINE_HEIGHT_RATIO * textScale,
     letterSpacing: letterSpacing * textScale,
-    paddingHorizontal: label.kind === 'link' ? 0 : paddingX * textScale,
+    paddingHorizontal: label.kind === 'name' ? paddingX * textScale : 0,
   };
 
   return (
@@ -43,7 +46,7 @@ export function DrawingLabel({ label, textScale, ...viewProps }: Props): ReactNo
         allowFontScaling={false}
         numberOfLines={1}
         style={[
-          pickStyles(styles, 'text', { backing: label.kind !== 'link' && label.hasBacking }),
+          pickStyles(styles, 'text', { backing: label.kind === 'name' && label.hasBacking }),
           getTextStyle(label),
           scaledStyle,
         ]}

@@ -1,11 +1,21 @@
 import type { Point } from '../../types';
 import { getOuterRadius, type Dot, type Line } from '../drawing';
 import { containsPoint, containsRect, createSquare, type Rect } from '../rect';
-import { createSpatialGrid } from '../spatialGrid';
-import { createCoverageRaster } from './coverageRaster';
+import { createSpatialGrid, type SpatialGrid } from '../spatialGrid';
+import { createCoverageRaster, type CoverageRaster } from './coverageRaster';
+
+/** The room that is left for labels in a drawing. */
+export type LabelSpace = {
+  /** What no label may overlap: dots, controls and other labels. */
+  occupied: SpatialGrid;
+  /** What a label preferably avoids: lines and dimmed dots. */
+  raster: CoverageRaster;
+  bounds: Rect;
+  visibleArea: Rect;
+};
 
 type Request<Candidate> = {
-  /** What the label belongs to. If it is in view, the whole label must be. */
+  /** The position of what the label belongs to. */
   anchor: Point;
   /** In descending preference. */
   candidates: readonly Candidate[];
@@ -14,57 +24,47 @@ type Request<Candidate> = {
   acceptedCoverage: number;
 };
 
-type Choice<Candidate> = { candidate: Candidate; rect: Rect; coverage: number };
+export type Choice<Candidate> = { candidate: Candidate; rect: Rect; coverage: number };
 
-/** Tracks which parts of a drawing are still free for labels. */
-export type LabelSpace = {
-  reserveRect(rect: Rect): void;
-  reserveDot(dot: Dot): void;
-  /** Returns the free candidate that covers the least of lines and dimmed dots, or null. */
-  chooseCandidate<Candidate>(request: Request<Candidate>): Choice<Candidate> | null;
-};
+/** Among more lines than this no side of a dot is free of them, so none is traced. */
+const MAX_TRACED_LINE_COUNT = 260;
+const DOT_MARGIN = 1;
 
-/** The margin that every label keeps around a dot. */
-export const DOT_MARGIN = 2;
-
-/** Covering a dimmed dot counts as much as covering this many raster cells of a line. */
-const DIMMED_DOT_WEIGHT = 2;
-/** Among more lines than this no side of a dot is free, so the rest are not traced. */
-const MAX_TRACED_LINE_COUNT = 400;
+export function getDotRect(dot: Dot): Rect {
+  return createSquare(dot, getOuterRadius(dot) + DOT_MARGIN);
+}
 
 export function createLabelSpace(
   bounds: Rect,
   visibleArea: Rect,
-  dots: readonly Dot[],
   lines: readonly Line[],
 ): LabelSpace {
-  const grid = createSpatialGrid();
+  const occupied = createSpatialGrid(bounds);
   const raster = createCoverageRaster(bounds);
-
-  function reserveDot(dot: Dot): void {
-    grid.insertRect(createSquare(dot, getOuterRadius(dot) + DOT_MARGIN));
+  if (lines.length <= MAX_TRACED_LINE_COUNT) {
+    lines.forEach((line) => raster.addSegment(line.source, line.target));
   }
+  return { occupied, raster, bounds, visibleArea };
+}
 
-  function chooseCandidate<Candidate>(request: Request<Candidate>): Choice<Candidate> | null {
-    const isInView = containsPoint(visibleArea, request.anchor);
-    let best: Choice<Candidate> | null = null;
-    for (const candidate of request.candidates) {
-      const rect = request.getRect(candidate);
-      if (isInView && !containsRect(visibleArea, rect)) continue;
-      const coverage = raster.sumCoverage(rect);
-      if ((best && coverage >= best.coverage) || grid.hasOverlap(rect)) continue;
-      best = { candidate, rect, coverage };
-      if (coverage <= request.acceptedCoverage) break;
-    }
-    return best;
+/** Returns the area that must contain a label: the label of something in view is wholly in view. */
+export function getContainer(space: LabelSpace, anchor: Point): Rect {
+  return containsPoint(space.visibleArea, anchor) ? space.visibleArea : space.bounds;
+}
+
+/** Returns the free candidate that covers the least of the raster, or null if none is free. */
+export function chooseCandidate<Candidate>(
+  space: LabelSpace,
+  request: Request<Candidate>,
+): Choice<Candidate> | null {
+  const container = getContainer(space, request.anchor);
+  let best: Choice<Candidate> | null = null;
+  for (const candidate of request.candidates) {
+    const rect = request.getRect(candidate);
+    if (!containsRect(container, rect) || space.occupied.findOverlap(rect)) continue;
+    const coverage = space.raster.sumCoverage(rect);
+    if (!best || coverage < best.coverage) best = { candidate, rect, coverage };
+    if (coverage <= request.acceptedCoverage) break;
   }
-
-  dots.forEach((dot) => {
-    if (dot.emphasis === 'dimmed') raster.addPoint(dot, DIMMED_DOT_WEIGHT);
-    else reserveDot(dot);
-  });
-  lines
-    .slice(0, MAX_TRACED_LINE_COUNT)
-    .forEach((line) => raster.addSegment(line.source, line.target));
-  return { reserveRect: grid.insertRect, reserveDot, chooseCandidate };
+  return best;
 }

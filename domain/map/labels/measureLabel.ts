@@ -2,15 +2,18 @@ import { labelMetrics } from '../../../constants/mapTheme';
 import type { Size } from '../../types';
 import type { Label } from '../drawing';
 
-/** Upper bounds of the advance widths in DM Sans, in em. */
+/** Approximate advance widths in DM Sans SemiBold, the widest weight in use, in em. */
 const WIDTH_CLASSES: [characters: string, width: number][] = [
-  [" iíìïjlI.,:;'’|", 0.28],
+  [" iíìïjlI.,:;'’|", 0.27],
   ['frtł1!()/', 0.41],
-  ['kszJ', 0.54],
-  ['aáàäeéèëhnuüvxyEFLT-', 0.59],
-  ['wM%&', 0.88],
-  ['mW@', 1.02],
-  ['BKPRSXYZ', 0.64],
+  ['szJ', 0.53],
+  ['kvxFL', 0.56],
+  ['aáàäeéèëgyETZ-', 0.59],
+  ['chnoóöuüPRSY', 0.61],
+  ['BKX', 0.65],
+  ['ADHNUV0', 0.71],
+  ['mwM%&#…', 0.92],
+  ['W@', 1.04],
 ];
 const WIDTHS_BY_CHARACTER = new Map(
   WIDTH_CLASSES.flatMap(([characters, width]) =>
@@ -25,8 +28,8 @@ function estimateCharacterWidth(character: string): number {
   const isEmoji = character.length > 1;
   if (isEmoji) return 1.35;
   if (character >= FIRST_FULL_WIDTH_CHARACTER) return 1.1;
-  if (character !== character.toLowerCase()) return 0.77;
-  return character >= FIRST_NON_LATIN_CHARACTER ? 0.68 : 0.63;
+  if (character !== character.toLowerCase()) return 0.78;
+  return character >= FIRST_NON_LATIN_CHARACTER ? 0.68 : 0.65;
 }
 
 /**

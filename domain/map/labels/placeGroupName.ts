@@ -1,7 +1,7 @@
 import type { Point } from '../../types';
 import type { Label, Region } from '../drawing';
 import { createCenteredRect, expandRect } from '../rect';
-import type { LabelSpace } from './labelSpace';
+import { chooseCandidate, type LabelSpace } from './labelSpace';
 import { measureLabel } from './measureLabel';
 
 /** Offsets from the center of a region in units of its radii, the upper ones first. */
@@ -19,7 +19,7 @@ const CENTER_OFFSETS: Point[] = [
   { x: 0.7, y: 0 },
 ];
 /** Leaves room for the names of the dots nearby. */
-const RIM_MARGIN = 9;
+const RIM_MARGIN = 4;
 const CENTER_MARGIN = 3;
 
 /** `isCentered` puts the name on the middle of `region` instead of in free space around it. */
@@ -34,7 +34,7 @@ export function placeGroupName(
   const { width, height } = measureLabel('group', text, textScale);
   const size = { width, height: height + 2 * margin };
 
-  const choice = space.chooseCandidate({
+  const choice = chooseCandidate(space, {
     anchor: region,
     candidates: isCentered ? CENTER_OFFSETS : RIM_OFFSETS,
     getRect: ({ x, y }) => createCenteredRect(region.x + x * radiusX, region.y + y * radiusY, size),
@@ -43,5 +43,5 @@ export function placeGroupName(
   if (!choice) return null;
 
   const rect = expandRect(choice.rect, 0, -margin);
-  return { kind: 'group', id, text, rect, color, hasBacking: isCentered || choice.coverage > 0 };
+  return { kind: 'group', id, text, rect, color, isPill: isCentered || choice.coverage > 0 };
 }

@@ -1,9 +1,10 @@
-import type { Dot, Label, Line, Region } from '../drawing';
-import { containsPoint, type Rect } from '../rect';
-import { createLabelSpace } from './labelSpace';
+import type { Point } from '../../types';
+import { getPointAlong, type Dot, type Label, type Line, type Region } from '../drawing';
+import { containsPoint, expandRect, type Rect } from '../rect';
+import { createLabelSpace, getDotRect } from './labelSpace';
 import { placeGroupName } from './placeGroupName';
 import { placeLinkLabel } from './placeLinkLabel';
-import { placeName } from './placeName';
+import { placeNames } from './placeNames';
 
 type LabelInput = {
   /** In descending priority. */
@@ -18,47 +19,64 @@ type LabelInput = {
   /** Controls that cover parts of `visibleArea`. */
   obstacles: readonly Rect[];
   textScale: number;
+  /** In an overview, group names lie on top of their members' dots. */
+  isOverview: boolean;
 };
 
-const MAX_LABEL_COUNT = 100;
-/** Bounds the work on a dense map, where most attempts find no room. */
-const MAX_ATTEMPTS_PER_PASS = 120;
+const MAX_LABEL_COUNT = 90;
+const LABEL_MARGIN = 2;
+/** Covering a dimmed dot counts as much as covering this many raster cells of a line. */
+const DIMMED_DOT_WEIGHT = 2;
 /** With more dots than this in view, names of dimmed people would drown out the others. */
-const MAX_DOT_COUNT_FOR_DIMMED_NAMES = 36;
+const MAX_DOT_COUNT_FOR_DIMMED_NAMES = 30;
 
 /** Places labels by priority, clear of each other and of the undimmed dots. */
 export function placeLabels(input: LabelInput): Label[] {
-  const { dots, regions, bounds, visibleArea, obstacles, textScale } = input;
+  const { dots, regions, bounds, visibleArea, obstacles, textScale, isOverview } = input;
   const lines = input.lines.filter((line) => line.link.emphasis !== 'dimmed');
-  const space = createLabelSpace(bounds, visibleArea, dots, lines);
-  obstacles.forEach(space.reserveRect);
+  const space = createLabelSpace(bounds, visibleArea, lines);
   const labels: Label[] = [];
 
-  function runPass<Item>(items: readonly Item[], placeItem: (item: Item) => Label | null): void {
-    items.slice(0, MAX_ATTEMPTS_PER_PASS).forEach((item) => {
-      const label = labels.length < MAX_LABEL_COUNT ? placeItem(item) : null;
-      if (!label) return;
-      labels.push(label);
-      space.reserveRect(label.rect);
-    });
+  /** An attempt counts even if it finds no room, which bounds the work on a dense map. */
+  function limitAttempts<Item>(items: readonly Item[]): Item[] {
+    return items.slice(0, MAX_LABEL_COUNT - labels.length);
   }
 
-  const placeNames = (namedDots: readonly Dot[]): void =>
-    runPass(namedDots, (dot) => placeName(dot, space, textScale));
-  const isDimmed = (dot: Dot): boolean => dot.emphasis === 'dimmed';
-  const hasLabelInView = ({ source, target, link }: Line): boolean =>
-    link.label !== null &&
-    containsPoint(visibleArea, { x: (source.x + target.x) / 2, y: (source.y + target.y) / 2 });
-  const dotsInView = dots.filter((dot) => containsPoint(visibleArea, dot));
+  function addLabel(label: Label | null): void {
+    if (!label) return;
+    labels.push(label);
+    space.occupied.insertRect(expandRect(label.rect, LABEL_MARGIN));
+  }
 
-  runPass(regions, (region) => placeGroupName(region, dots.length === 0, space, textScale));
-  placeNames(dotsInView.filter((dot) => !isDimmed(dot)));
-  runPass(lines.filter(hasLabelInView), (line) => placeLinkLabel(line, space, textScale));
-  placeNames(dots.filter((dot) => !isDimmed(dot) && !containsPoint(visibleArea, dot)));
-  if (dotsInView.length <= MAX_DOT_COUNT_FOR_DIMMED_NAMES) {
-    const dimmedDots = dotsInView.filter(isDimmed);
-    dimmedDots.forEach(space.reserveDot);
-    placeNames(dimmedDots);
+  function addNames(namedDots: readonly Dot[]): void {
+    labels.push(...placeNames(limitAttempts(namedDots), space, textScale));
+  }
+
+  function addGroupNames(): void {
+    regions.forEach((region) => addLabel(placeGroupName(region, isOverview, space, textScale)));
+  }
+
+  const occupyDot = (dot: Dot): void => space.occupied.insertRect(getDotRect(dot));
+  const isInView = (point: Point): boolean => containsPoint(visibleArea, point);
+  const undimmedDots = dots.filter((dot) => dot.emphasis !== 'dimmed');
+  const dimmedDots = dots.filter((dot) => dot.emphasis === 'dimmed' && isInView(dot));
+  const dotsInView = undimmedDots.filter(isInView);
+  const labeledLines = lines.filter(
+    (line) => line.link.label && isInView(getPointAlong(line, 0.5)),
+  );
+
+  obstacles.forEach(space.occupied.insertRect);
+  dimmedDots.forEach((dot) => space.raster.addPoint(dot, DIMMED_DOT_WEIGHT));
+  if (isOverview) addGroupNames();
+  undimmedDots.forEach(occupyDot);
+  if (!isOverview) addGroupNames();
+
+  addNames(dotsInView);
+  limitAttempts(labeledLines).forEach((line) => addLabel(placeLinkLabel(line, space, textScale)));
+  addNames(undimmedDots.filter((dot) => !isInView(dot)));
+  if (dotsInView.length + dimmedDots.length <= MAX_DOT_COUNT_FOR_DIMMED_NAMES) {
+    dimmedDots.forEach(occupyDot);
+    addNames(dimmedDots);
   }
   return labels;
 }

@@ -1,11 +1,10 @@
 import { computeDistance } from '../../layout/geometry';
 import type { Point, Size } from '../../types';
-import { getOuterRadius, type Dot, type Label, type Line } from '../drawing';
+import { getOuterRadius, getPointAlong, type Dot, type Label, type Line } from '../drawing';
 import { containsPoint, createCenteredRect, expandRect, type Rect } from '../rect';
-import type { LabelSpace } from './labelSpace';
+import { chooseCandidate, type LabelSpace } from './labelSpace';
 import { measureLabel } from './measureLabel';
 
-/** Positions along a line, from its source at 0 to its target at 1. */
 const FRACTIONS = [0.5, 0.42, 0.58, 0.34, 0.66];
 /** Leaves some of the line in sight on both sides of its pill. */
 const END_CLEARANCE = 5;
@@ -14,13 +13,6 @@ const MIN_LINE_LENGTH = 56;
 /** Beside a shorter line, it would be unclear which line a pill belongs to. */
 const MIN_SIDE_LINE_LENGTH = 84;
 const SIDE_GAPS = [2, 12];
-
-function getPointAlong({ source, target }: Line, fraction: number): Point {
-  return {
-    x: source.x + (target.x - source.x) * fraction,
-    y: source.y + (target.y - source.y) * fraction,
-  };
-}
 
 function isClearOf(rect: Rect, dot: Dot, clearance: number): boolean {
   return !containsPoint(expandRect(rect, getOuterRadius(dot) + clearance), dot);
@@ -57,7 +49,7 @@ export function placeLinkLabel(line: Line, space: LabelSpace, textScale: number)
     candidates.push(...listRectsBesideLine(anchor, size));
   }
   // A pill is opaque, so the lines beneath it do not matter.
-  const choice = space.chooseCandidate({
+  const choice = chooseCandidate(space, {
     anchor,
     candidates,
     getRect: (rect) => rect,

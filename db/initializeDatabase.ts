@@ -7,10 +7,13 @@ import type { SqlExecutor } from './sqlExecutor';
 /** The script at index `n` migrates schemaVersion `n` to `n + 1`. */
 const MIGRATION_SCRIPTS = [VERSION_1_SCRIPT];
 
+// A negative cache_size is in KiB. temp_store keeps statement journals, with user text, off disk.
 const CONNECTION_PRAGMAS = `
   PRAGMA busy_timeout = 5000;
   PRAGMA journal_mode = WAL;
   PRAGMA secure_delete = ON;
+  PRAGMA cache_size = -32768;
+  PRAGMA temp_store = MEMORY;
 `;
 
 /** Configures `connection` and migrates it. Writes nothing to a database of a newer version. */

@@ -14,6 +14,12 @@ const STORAGE_KEY = 'kithmap.databaseNames';
 /** expo-sqlite holds six files in a browser, including its journal and temporary files. */
 const MAX_DATABASE_COUNT = 4;
 
+/** In a private browser profile each file access is a synchronous IPC call, so these minimize them. */
+const BROWSER_PRAGMAS = `
+  PRAGMA page_size = 65536;
+  PRAGMA synchronous = OFF;
+`;
+
 /**
  * Opens the scenario's own expo-sqlite database and seeds it on first use. Beyond
  * `MAX_DATABASE_COUNT` scenarios, the least recently used database is deleted.
@@ -28,6 +34,7 @@ export function createBrowserDatabaseService(name: string, scenario: Scenario): 
       }
 
       const connection = await openDatabaseAsync(name, { useNewConnection: true });
+      await connection.execAsync(BROWSER_PRAGMAS);
       if (!seededNames.includes(name)) await seedDatabase(connection, scenario);
       localStorage.setItem(STORAGE_KEY, JSON.stringify(recentNames));
       return connection;

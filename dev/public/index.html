@@ -20,6 +20,11 @@
       * {
         scrollbar-width: none;
       }
+      /* As on a phone, a covered screen keeps its layout, and so its lists keep their position. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -11,7 +11,7 @@ type Props = Pick<RowProps, 'role' | 'aria-checked' | 'trailing' | 'onPress'> & 
 
 export function CategoryRow({ category, ...rowProps }: Props): ReactNode {
   const memberCount = category.members.length;
-  const subtitle = memberCount === 0 ? 'Nobody yet' : formatPersonCount(memberCount);
+  const subtitle = memberCount === 0 ? 'No one yet' : formatPersonCount(memberCount);
   return (
     <Row
       aria-label={`${category.name}, ${subtitle}`}

@@ -63,7 +63,7 @@ export function CategorySheet({
 }
 
 function describeMembers({ members }: Category): string {
-  if (members.length === 0) return 'Nobody yet';
+  if (members.length === 0) return 'No one yet';
   const names = members
     .slice(0, NAMED_MEMBER_COUNT)
     .map(({ name }) => getFirstName(name))

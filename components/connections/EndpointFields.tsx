@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '../../constants/theme';
-import { formatLastMet } from '../../domain/formatting';
+import { capitalizeFirstLetter, formatLastMet } from '../../domain/formatting';
 import type { PersonSummary } from '../../domain/types';
 import { useToday } from '../../hooks/useToday';
 import { usePersonCategories } from '../people/usePersonCategories';
@@ -68,7 +68,7 @@ function SelectedPersonRow({ person, onPress }: SelectedPersonRowProps): ReactNo
     <Row
       leading={<Avatar person={person} />}
       title={person.name}
-      subtitle={[...groups.map((group) => group.name), lastMetText].join(' · ')}
+      subtitle={groups.map((group) => group.name).join(' · ') || capitalizeFirstLetter(lastMetText)}
       numberOfLines={1}
       onPress={onPress}
     />

@@ -9,7 +9,11 @@ const FONT_SOURCES = [
   'DMSans_600SemiBold',
 ].map((name) => `/node_modules/fonts/${name}.ttf`);
 
-it.each(['/App.tsx', '/node_modules/library/dev/index.js'])('accepts %s', (source) => {
+it.each([
+  '/App.tsx',
+  '/node_modules/library/dev/index.js',
+  '/node_modules/fonts/MaterialSymbols_400Regular.ttf',
+])('accepts %s', (source) => {
   expect(findBundleViolations([...FONT_SOURCES, source])).toEqual([]);
 });
 

@@ -37,7 +37,7 @@ function LicenseSheet({ asset, onClose }: SheetProps): ReactNode {
       onClose={onClose}
       actions={<Button variant="secondary" label="Done" onPress={onClose} />}
     >
-      <AppText>{asset.copyright}</AppText>
+      <AppText variant="captionStrong">{asset.copyright}</AppText>
       {asset.license.paragraphs.map((paragraph) => (
         <AppText key={paragraph} variant="caption" color={colors.textSecondary}>
           {paragraph}

@@ -16,7 +16,7 @@ export function PrivacySection(): ReactNode {
         <Row
           icon="cloud-offline-outline"
           title="Left out of phone backups"
-          subtitle="Your map isn’t copied to iCloud or Google. A backup you export is the only way to a new phone."
+          subtitle="Your map isn’t copied to iCloud or Google. An export is the only way to a new phone."
         />
         <Row
           icon="document-text-outline"

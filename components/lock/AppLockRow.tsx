@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { APP_LOCK_ENABLED } from '../../domain/deviceValues';
@@ -11,6 +11,11 @@ import { SwitchRow } from '../ui/SwitchRow';
 import { PasscodeRequiredDialog } from './PasscodeRequiredDialog';
 import { AUTHENTICATION_FAILED_MESSAGE } from './UnlockPrompt';
 import { useHasPasscode } from './useHasPasscode';
+
+const ACTIVE_SUBTITLE =
+  Platform.OS === 'android'
+    ? 'Locks after a minute away and blocks screenshots'
+    : 'Locks after a minute away';
 
 export function AppLockRow(): ReactNode {
   const { deviceAuthenticator } = useServices();
@@ -37,9 +42,7 @@ export function AppLockRow(): ReactNode {
     else await saveOrRevert(shouldEnable);
   }
 
-  const enabledSubtitle = hasPasscode
-    ? 'Locks after a minute away'
-    : 'Paused until this phone has a passcode';
+  const enabledSubtitle = hasPasscode ? ACTIVE_SUBTITLE : 'Paused until this phone has a passcode';
 
   return (
     <>

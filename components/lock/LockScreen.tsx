@@ -14,7 +14,7 @@ type Props = {
 export function LockScreen({ children }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   return (
-    <View style={StyleSheet.absoluteFill}>
+    <View role="dialog" aria-modal aria-label="Kithmap is locked" style={StyleSheet.absoluteFill}>
       <Screen>
         <View style={styles.wordmark}>
           <Wordmark logoSize={172} tagline="The people you know, for your eyes only." />

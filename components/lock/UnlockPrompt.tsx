@@ -10,7 +10,7 @@ import { InlineError } from '../ui/InlineError';
 
 type Props = { onUnlock(): void };
 
-export const AUTHENTICATION_FAILED_MESSAGE = 'Your phone couldn’t confirm it’s you. Try again.';
+export const AUTHENTICATION_FAILED_MESSAGE = 'Couldn’t confirm it’s you. Try again.';
 
 /** Prompts once when it mounts, and again each time its button is pressed. */
 export function UnlockPrompt({ onUnlock }: Props): ReactNode {
@@ -19,7 +19,7 @@ export function UnlockPrompt({ onUnlock }: Props): ReactNode {
 
   function handleResult(result: AuthenticationResult): void {
     setHasFailed(result === 'failed');
-    // Removing the passcode takes the passcode, and no prompt can succeed afterwards.
+    // Only someone who knows the passcode can remove it, and no prompt can succeed afterwards.
     if (result === 'authenticated' || result === 'noPasscode') onUnlock();
   }
 

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { colors } from '../../constants/theme';
 import { EXPORT_STATUS } from '../../domain/backup/exportStatus';
 import { countDaysSinceTimestamp } from '../../domain/dates';
 import { formatDaysAgo } from '../../domain/formatting';
@@ -8,7 +7,7 @@ import type { LocalDate, Timestamp } from '../../domain/types';
 import { useDeviceValue } from '../../hooks/useDeviceValue';
 import { useToday } from '../../hooks/useToday';
 import { AppText } from '../ui/AppText';
-import { Card } from '../ui/Card';
+import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Row';
 import { RowGroup } from '../ui/RowGroup';
 import { Section } from '../ui/Section';
@@ -31,12 +30,11 @@ export function BackupSection(): ReactNode {
   return (
     <Section title="Backup">
       {isExportOverdue && (
-        <Card isAccented>
-          <AppText variant="heading">Time for a backup</AppText>
-          <AppText variant="caption" color={colors.textSecondary}>
-            Your changes of the past month exist only on this phone.
-          </AppText>
-        </Card>
+        <Notice
+          icon="time-outline"
+          title="Time for a backup"
+          message="A month or more of your changes exists only on this phone."
+        />
       )}
       <RowGroup>
         <Row

@@ -39,18 +39,19 @@ export function DatabaseErrorScreen({
   );
 }
 
+/** The no-break spaces keep the last word of a title from standing alone on its line. */
 function describeOpenError(error: unknown, isCorruptionConfirmed: boolean): ErrorDescription {
   if (isCorruptionConfirmed) {
     return {
       icon: 'bandage-outline',
-      title: 'Your map’s file is still damaged',
+      title: 'Your map’s file is still\u00A0damaged',
       message: 'You can restore a backup in its place. The damaged file stays on this phone.',
     };
   }
   if (error instanceof CorruptDatabaseError) {
     return {
       icon: 'bandage-outline',
-      title: 'Your map’s file looks damaged',
+      title: 'Your map’s file looks\u00A0damaged',
       message: 'Nothing was changed or deleted. Try again, and Kithmap will check all of it.',
     };
   }
@@ -59,12 +60,12 @@ function describeOpenError(error: unknown, isCorruptionConfirmed: boolean): Erro
       icon: 'arrow-up-circle-outline',
       title: 'Your map needs a newer Kithmap',
       message:
-        'It was saved by a later version. Nothing was changed or deleted. Update the app, then try again.',
+        'Nothing was changed or deleted. Update the app to its latest version, then try again.',
     };
   }
   return {
     icon: 'alert-circle-outline',
-    title: 'Your map couldn’t be opened',
+    title: 'Your map couldn’t be\u00A0opened',
     message:
       'Nothing was changed or deleted. Check that your phone has free space, then try again.',
   };

@@ -12,7 +12,7 @@ test('an export brings back all data on a fresh install', async ({ page, browser
   const freshProfile = await browser.newContext();
   const violations = monitorContext(freshProfile, baseURL);
   const freshPage = await freshProfile.newPage();
-  await launchApp(freshPage, { scenario: 'empty', path: '/settings' });
+  await launchApp(freshPage, { scenario: 'empty' });
   await restoreBackup(freshPage, backup.text);
   await relaunchApp(freshPage, '/settings');
 

@@ -1,3 +1,4 @@
+import { StaleWriteError } from '../../db/errors';
 import type { Positions } from '../../domain/types';
 import { useAppDispatch } from '../../store/hooks';
 import { replacePositions } from '../../store/positionApi';
@@ -20,7 +21,8 @@ export function useMovePeople(): (move: Move) => Promise<boolean> {
   function writePositions(positions: Positions): Promise<Positions | null> {
     return dispatch(replacePositions(positions)).catch((error: unknown) => {
       const message = describeWriteError(error);
-      if (message !== null) showToast(message);
+      // A restore has replaced the map that a stale write belonged to.
+      if (message !== null && !(error instanceof StaleWriteError)) showToast(message);
       return null;
     });
   }

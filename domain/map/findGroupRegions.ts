@@ -7,7 +7,7 @@ import type { MapNode } from './mapModel';
 type Ellipse = Pick<Region, 'x' | 'y' | 'radiusX' | 'radiusY'>;
 
 const MIN_MEMBER_COUNT = 2;
-/** A group is scattered if each member has more room in its ellipse than a disc of this radius. */
+/** A group is scattered if it spans more than a disc of this radius for each member would. */
 const MAX_RADIUS_PER_MEMBER = 3 * PERSON_RADIUS;
 /** A group with this share of the map passes the density test even when it is mixed with others. */
 const LARGE_GROUP_SHARE = 0.1;
@@ -49,8 +49,8 @@ export function findGroupRegions(nodes: readonly MapNode[], groups: readonly Gro
     const members = membersByGroupId.get(group.id) ?? [];
     if (members.length < MIN_MEMBER_COUNT) return [];
     const region = { ...group, ...fitEllipse(members) };
-    const isScattered =
-      region.radiusX * region.radiusY > members.length * MAX_RADIUS_PER_MEMBER ** 2;
+    const maxRadius = MAX_RADIUS_PER_MEMBER * Math.sqrt(members.length);
+    const isScattered = Math.max(region.radiusX, region.radiusY) > maxRadius;
     const isLarge = members.length >= nodes.length * LARGE_GROUP_SHARE;
     if (isScattered || (isLarge && computeMemberShare(region, nodes) < MIN_MEMBER_SHARE)) return [];
     return [region];

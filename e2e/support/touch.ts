@@ -4,20 +4,24 @@ import type { Point } from '../../domain/types';
 
 const MOVE_STEP_COUNT = 12;
 const LONG_PRESS_DURATION_MS = 900;
-/** A finger that rests this long before lifting leaves no momentum. */
-const REST_DURATION_MS = 150;
+const EVENT_INTERVAL_SECONDS = 0.016;
 
-/** Puts one finger down at each point, as real touch events sent through the DevTools protocol. */
+/**
+ * Puts one finger down at each point, as real touch events sent through the DevTools protocol. The
+ * events carry evenly spaced timestamps, so their velocity does not depend on the machine's load.
+ */
 export async function startTouch(page: Page, ...startPoints: Point[]) {
   const session = await page.context().newCDPSession(page);
-  const sendEvent = (type: 'touchStart' | 'touchMove' | 'touchEnd', points: Point[]) =>
-    session.send('Input.dispatchTouchEvent', {
-      type,
-      touchPoints: points.map(({ x, y }, id) => ({ x, y, id })),
-    });
+  let timestamp = Date.now() / 1000;
   let currentPoints = startPoints;
-  await sendEvent('touchStart', startPoints);
 
+  function sendEvent(type: 'touchStart' | 'touchMove' | 'touchEnd', points: Point[]) {
+    timestamp += EVENT_INTERVAL_SECONDS;
+    const touchPoints = points.map(({ x, y }, id) => ({ x, y, id }));
+    return session.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
+  }
+
+  await sendEvent('touchStart', startPoints);
   return {
     async moveTo(...endPoints: Point[]) {
       for (let step = 1; step <= MOVE_STEP_COUNT; step++) {
@@ -29,16 +33,21 @@ export async function startTouch(page: Page, ...startPoints: Point[]) {
       }
       currentPoints = endPoints;
     },
-    async endTouch() {
-      await sendEvent('touchEnd', []);
-    },
+    endTouch: () => sendEvent('touchEnd', []),
   };
 }
 
+/** Covers the last point of the way slowly, so that the release leaves no momentum. */
 export async function dragFinger(page: Page, start: Point, end: Point) {
   const touch = await startTouch(page, start);
+  await touch.moveTo({ x: end.x - 1, y: end.y });
   await touch.moveTo(end);
-  await page.waitForTimeout(REST_DURATION_MS);
+  await touch.endTouch();
+}
+
+export async function flingFinger(page: Page, start: Point, end: Point) {
+  const touch = await startTouch(page, start);
+  await touch.moveTo(end);
   await touch.endTouch();
 }
 

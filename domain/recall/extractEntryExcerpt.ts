@@ -1,3 +1,4 @@
+import { getFirstName } from '../names';
 import { normalizeSearchText } from '../search/normalizeSearchText';
 import { sliceExcerpt } from '../search/sliceExcerpt';
 import type { LocalDate } from '../types';
@@ -16,7 +17,7 @@ const MAX_LENGTH_BEFORE_MENTION = 80;
 
 /** Returns the normalized text that every mention of `name` contains. */
 export function getMentionKey(name: string): string {
-  return tokenizeWords(name)[0]?.key ?? normalizeSearchText(name);
+  return tokenizeWords(getFirstName(name))[0]?.key ?? normalizeSearchText(name);
 }
 
 /**

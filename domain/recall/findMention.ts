@@ -1,5 +1,12 @@
+import { getFirstName } from '../names';
 import { isUsedAsName } from './isUsedAsName';
-import { isAfterPunctuation, isCapitalized, tokenizeWords, type WordToken } from './tokenizeWords';
+import {
+  isAfterPunctuation,
+  isCapitalized,
+  isSentenceStart,
+  tokenizeWords,
+  type WordToken,
+} from './tokenizeWords';
 
 type Tokens = readonly WordToken[];
 
@@ -14,11 +21,10 @@ export type NamePattern = {
 };
 
 const HAN_LETTER = /[\u3400-\u9fff]/;
-const CAPITALIZED_NON_SURNAME = /^(i|(mon|tues|wednes|thurs|fri|satur|sun)day)$/;
+const CAPITALIZED_NON_NAME = /^(i|(mon|tues|wednes|thurs|fri|satur|sun)day)$/;
 
 function tokenizeFirstName(name: string): Tokens {
-  const parts = name.split(/\s+/).map(tokenizeWords);
-  return parts.find((tokens) => tokens.length > 0) ?? [];
+  return tokenizeWords(getFirstName(name));
 }
 
 function isSameName(first: Tokens, second: Tokens): boolean {
@@ -78,6 +84,7 @@ function isFirstNameAt(tokens: Tokens, start: number, pattern: NamePattern): boo
     isFirstNameUnique &&
     isNameAt(tokens, start, firstName) &&
     !isInsideLongerName(tokens, start, firstName.length, otherNames) &&
+    !isPrecededByOtherName(tokens, start, pattern) &&
     !isOtherSurname(tokens[start + firstName.length], pattern) &&
     isUsedAsName(tokens, start)
   );
@@ -109,8 +116,19 @@ function isOtherSurname(
     const isWholeName = firstName.length > 1 && firstName.length === fullName.length;
     return !isWholeName && next.separator === '';
   }
-  const isOwnName = fullName
-    .slice(firstName.length)
-    .some(({ key }) => next.key === key || next.key === key[0]);
-  return isCapitalized(next) && !isOwnName && !CAPITALIZED_NON_SURNAME.test(next.key);
+  return isUnrelatedProperNoun(next, fullName);
+}
+
+/** Matches "Ann" in "with Mary Ann". The capital of a sentence's first word proves nothing. */
+function isPrecededByOtherName(tokens: Tokens, start: number, { fullName }: NamePattern): boolean {
+  if (start === 0 || isAfterPunctuation(tokens[start])) return false;
+  const previous = tokens[start - 1];
+  return !isSentenceStart(previous) && isUnrelatedProperNoun(previous, fullName);
+}
+
+function isUnrelatedProperNoun(token: WordToken, fullName: Tokens): boolean {
+  const isOwnName = fullName.some(
+    ({ key }, index) => token.key === key || (index > 0 && token.key === key[0]),
+  );
+  return isCapitalized(token) && !isOwnName && !CAPITALIZED_NON_NAME.test(token.key);
 }

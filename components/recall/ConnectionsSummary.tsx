@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -6,6 +5,7 @@ import { colors, sizes, spacing } from '../../constants/theme';
 import type { Neighbor } from '../../domain/graph/listNeighbors';
 import { summarizeConnections } from '../../domain/recall/summaries';
 import type { PersonSummary } from '../../domain/types';
+import { openNewConnection } from '../connections/openNewConnection';
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
 
@@ -14,13 +14,11 @@ type Props = { person: PersonSummary; neighbors: readonly Neighbor[]; onExpand()
 /** Summarizes a person's connections. It expands to all of them, or offers to add the first. */
 export function ConnectionsSummary({ person, neighbors, onExpand }: Props): ReactNode {
   const hasConnections = neighbors.length > 0;
-
-  function handleAddConnection(): void {
-    router.push({ pathname: '/connection/new', params: { sourceId: person.id } });
-  }
-
   return (
-    <Touchable onPress={hasConnections ? onExpand : handleAddConnection} style={styles.row}>
+    <Touchable
+      onPress={hasConnections ? onExpand : () => openNewConnection(person.id)}
+      style={styles.row}
+    >
       <AppText variant="caption" numberOfLines={2} style={styles.summary}>
         {summarizeConnections(person, neighbors)}
       </AppText>

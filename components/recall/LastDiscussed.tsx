@@ -1,5 +1,4 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { colors } from '../../constants/theme';
@@ -7,6 +6,7 @@ import { formatCount, formatShortDate } from '../../domain/formatting';
 import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
 import { useToday } from '../../hooks/useToday';
 import { useGetLatestEntryExcerptQuery } from '../../store/entryExcerptApi';
+import { openEntry } from '../journal/openEntry';
 import { AppText } from '../ui/AppText';
 import { Section } from '../ui/Section';
 import { Touchable } from '../ui/Touchable';
@@ -48,10 +48,7 @@ function LatestExcerpt({ personId, numberOfLines = 6 }: Props): ReactNode {
   }
 
   return (
-    <Touchable
-      accessibilityHint="Opens the journal entry"
-      onPress={() => router.push({ pathname: '/entry/[date]', params: { date: excerpt.date } })}
-    >
+    <Touchable accessibilityHint="Opens the journal entry" onPress={() => openEntry(excerpt.date)}>
       <Section title={TITLE} hint={formatShortDate(excerpt.date, today)}>
         {excerpt.text === null ? (
           <Notice

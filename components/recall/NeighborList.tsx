@@ -1,9 +1,6 @@
 import type { ReactNode } from 'react';
 
-import {
-  formatConnectionSentence,
-  getConnectionSentence,
-} from '../../domain/connections/connectionSentence';
+import { describeConnection } from '../../domain/connections/connectionSentence';
 import type { Neighbor } from '../../domain/graph/listNeighbors';
 import type { PersonSummary } from '../../domain/types';
 import { Avatar } from '../ui/Avatar';
@@ -19,15 +16,13 @@ type Props = {
 export function NeighborList({ person, neighbors, onNeighborPress }: Props): ReactNode {
   return (
     <SheetList
+      testID="neighbor-list"
       data={neighbors}
       keyExtractor={({ connection }) => connection.id}
       renderItem={({ item: { person: neighbor, connection } }) => (
         <Row
           title={neighbor.name}
-          subtitle={
-            connection.label &&
-            formatConnectionSentence(getConnectionSentence(connection, person, neighbor))
-          }
+          subtitle={connection.label && describeConnection(connection, person, neighbor)}
           numberOfLines={3}
           leading={<Avatar person={neighbor} size={32} />}
           onPress={() => onNeighborPress(neighbor.id)}

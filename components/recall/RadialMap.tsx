@@ -2,12 +2,14 @@ import { router } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes } from '../../constants/theme';
+import { sizes, spacing } from '../../constants/theme';
+import { formatInteger } from '../../domain/formatting';
 import { listNeighbors } from '../../domain/graph/listNeighbors';
 import { computeRadialLayout } from '../../domain/recall/computeRadialLayout';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { selectGraph } from '../../store/selectors';
 import { GraphDrawing } from '../map/GraphDrawing';
+import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
 import { buildRadialDrawing } from './buildRadialDrawing';
 
@@ -44,6 +46,9 @@ export function RadialMap({ personId }: Props): ReactNode {
       {unnamedNodes.length > 0 && (
         <View style={StyleSheet.absoluteFill}>
           <GraphDrawing size={size} nodes={unnamedNodes} links={[]} dotScale={UNNAMED_DOT_SCALE} />
+          <AppText variant="caption" maxFontSizeMultiplier={1} style={styles.remainder}>
+            +{formatInteger(neighbors.length - layout.namedPoints.length)} more
+          </AppText>
         </View>
       )}
       <GraphDrawing size={size} nodes={nodes} links={links} />
@@ -60,6 +65,7 @@ export function RadialMap({ personId }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  remainder: { position: 'absolute', right: spacing.ms, bottom: spacing.xs },
   touchTarget: {
     position: 'absolute',
     width: sizes.touchTarget,

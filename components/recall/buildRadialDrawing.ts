@@ -12,12 +12,18 @@ function createNode({ id, closeness }: PersonSummary, name: string, point: Point
   return { id, name, closeness, emphasis: 'normal', ...point };
 }
 
+function getLabelLength({ connection }: Neighbor): number {
+  return connection.label?.length ?? 0;
+}
+
 export function buildRadialDrawing(
   person: PersonSummary,
   neighbors: readonly Neighbor[],
   { center, namedPoints, unnamedPoints, isSparse }: RadialLayout,
 ): RadialDrawing {
   const namedNeighbors = neighbors.slice(0, namedPoints.length);
+  if (isSparse)
+    namedNeighbors.sort((first, second) => getLabelLength(second) - getLabelLength(first));
   const firstNames = namedNeighbors.map((neighbor) => getFirstName(neighbor.person.name));
 
   const namedNodes = namedNeighbors.map((neighbor, index) => {

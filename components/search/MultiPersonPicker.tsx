@@ -89,7 +89,7 @@ export function MultiPersonPicker({
       {isConfirmingDiscard && (
         <ConfirmDialog
           title="Discard your selection?"
-          message="Who you chose here hasn’t been saved."
+          message="What you chose here hasn’t been saved."
           confirmLabel="Discard"
           cancelLabel="Keep choosing"
           onConfirm={onClose}

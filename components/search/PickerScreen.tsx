@@ -21,12 +21,13 @@ import { CreatePersonRow } from './CreatePersonRow';
 import { PersonRow } from './PersonRow';
 import { PickerEmptyState } from './PickerEmptyState';
 import { usePersonSearch } from './usePersonSearch';
+import type { PickerCandidates } from './usePickerCandidates';
 
 export type ListAction = { label: string; onPress(): void };
 
 type Props = {
   title: string;
-  candidates: readonly PersonSummary[];
+  candidates: PickerCandidates;
   /** Makes the rows checkboxes. */
   selectedIds?: ReadonlySet<string>;
   canCreate?: boolean;
@@ -46,7 +47,7 @@ const nameSchema = createNameSchema(MAX_PERSON_NAME_LENGTH);
 /** The searchable list that both pickers show inside their `Overlay`. */
 export function PickerScreen({
   title,
-  candidates,
+  candidates: { people, listTitle },
   selectedIds,
   canCreate = false,
   autoFocus,
@@ -59,7 +60,7 @@ export function PickerScreen({
 }: Props): ReactNode {
   const [query, setQuery] = useState('');
   const [createPerson, creation] = useCreatePersonMutation();
-  const search = usePersonSearch(candidates, query);
+  const search = usePersonSearch(people, query);
   const results = search.isError ? [] : search.results;
   const newName = query.trim();
 
@@ -80,7 +81,7 @@ export function PickerScreen({
   const heading =
     search.terms.length > 0
       ? { title: 'Results', count: results.length, action: getResultsAction?.(results) }
-      : { title: candidates.some((person) => person.lastMetDate) ? 'Recently met' : 'Everyone' };
+      : { title: listTitle };
 
   return (
     <Screen>

@@ -1,26 +1,27 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { useMemo } from 'react';
 
-import { sortByLastMet } from '../../domain/search/sortByLastMet';
 import type { PersonSummary } from '../../domain/types';
 import { useAppSelector } from '../../store/hooks';
-import { selectPeople } from '../../store/selectors';
+import { selectPeopleByLastMet } from '../../store/sortedPeople';
 
-const selectPeopleByLastMet = createSelector([selectPeople], sortByLastMet);
+export type PickerCandidates = { people: PersonSummary[]; listTitle: string };
 
 /** Returns everyone but `excludedIds`: first `pinnedIds`, then the most recently met. */
 export function usePickerCandidates(
   excludedIds?: readonly string[],
   pinnedIds?: readonly string[],
-): PersonSummary[] {
+): PickerCandidates {
   const people = useAppSelector(selectPeopleByLastMet);
   return useMemo(() => {
     const excludedIdSet = new Set(excludedIds);
     const pinnedIdSet = new Set(pinnedIds);
     const candidates = people.filter((person) => !excludedIdSet.has(person.id));
-    return [
-      ...candidates.filter((person) => pinnedIdSet.has(person.id)),
-      ...candidates.filter((person) => !pinnedIdSet.has(person.id)),
-    ];
+    const pinnedPeople = candidates.filter((person) => pinnedIdSet.has(person.id));
+    const otherPeople = candidates.filter((person) => !pinnedIdSet.has(person.id));
+    const startsWithMetPerson = pinnedPeople.length === 0 && Boolean(otherPeople[0]?.lastMetDate);
+    return {
+      people: [...pinnedPeople, ...otherPeople],
+      listTitle: startsWithMetPerson ? 'Recently met' : 'Everyone',
+    };
   }, [people, excludedIds, pinnedIds]);
 }

@@ -13,7 +13,7 @@ export type RadialLayout = {
 
 const MAX_NAMED_COUNT = 12;
 /** Each ring holds one dot per gap between two spokes. */
-const UNNAMED_RING_RADII = [0.76, 0.61, 0.46];
+const UNNAMED_RING_RADII = [0.66, 0.53, 0.4];
 const RADIUS_Y = 98;
 const MAX_RADIUS_X = 150;
 /** The room for a dot and its name outside the ellipse. */
@@ -25,15 +25,15 @@ const TOP = { x: 0, y: -1 };
 const BOTTOM = { x: 0, y: 1 };
 const TOP_CORNERS = [-1, 1].map((x) => ({ x, y: -0.84 }));
 const BOTTOM_CORNERS = [-1, 1].map((x) => ({ x, y: 0.84 }));
-/** Indexed by the number of neighbors. */
+/** Indexed by the number of neighbors. The spokes with the most room for a label come first. */
 const SPARSE_OFFSETS: Point[][] = [
   [],
   [{ x: 1, y: 0 }],
   TOP_CORNERS,
   [...TOP_CORNERS, BOTTOM],
   [...TOP_CORNERS, ...BOTTOM_CORNERS],
-  [TOP, ...TOP_CORNERS, ...BOTTOM_CORNERS],
-  [TOP, ...TOP_CORNERS, ...BOTTOM_CORNERS, BOTTOM],
+  [...BOTTOM_CORNERS, ...TOP_CORNERS, TOP],
+  [...BOTTOM_CORNERS, ...TOP_CORNERS, TOP, BOTTOM],
 ];
 
 /** `turns` runs clockwise from 0 at the top to 1. */

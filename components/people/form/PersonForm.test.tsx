@@ -1,0 +1,80 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { interceptStatements } from '../../../dev/fakes/interceptStatements';
+import { openNodeConnection } from '../../../dev/node/openNodeConnection';
+import { buildPerson } from '../../../test/builders';
+import { createTestDatabase } from '../../../test/createTestDatabase';
+import { renderApp } from '../../../test/renderApp';
+import * as notFoundModule from '../PersonNotFoundScreen';
+import * as fieldsModule from './PersonFields';
+
+const DATA = { people: [buildPerson()] };
+
+afterEach(() => jest.restoreAllMocks());
+
+async function typeText(label: string, text: string) {
+  const input = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(input, text));
+}
+
+async function pressButton(name: string) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
+it('opens a new person after Save, without a not-found screen in between', async () => {
+  const renderNotFound = jest.spyOn(notFoundModule, 'PersonNotFoundScreen');
+  await renderApp('/person/new');
+  await typeText('Name', 'Eli Stone');
+
+  await pressButton('Save');
+
+  expect(await screen.findByRole('heading', { name: 'Eli Stone' })).toBeOnTheScreen();
+  expect(renderNotFound).not.toHaveBeenCalled();
+});
+
+it('shows a notice for a name that another person has', async () => {
+  await renderApp('/person/new', { data: DATA });
+
+  await typeText('Name', ' sam rivera');
+
+  expect(screen.getByText('Someone else has this name')).toBeOnTheScreen();
+});
+
+it('shows no notice for the name of the person being edited', async () => {
+  await renderApp('/person/sam/edit', { data: DATA });
+
+  await screen.findByDisplayValue('Sam Rivera');
+
+  expect(screen.queryByText('Someone else has this name')).toBeNull();
+});
+
+it('shows the error of a failed write and keeps the input', async () => {
+  const connection = openNodeConnection();
+  await createTestDatabase(DATA, connection);
+  const failingConnection = interceptStatements(connection, (source) => {
+    if (source.startsWith('UPDATE people')) throw new Error('database or disk is full');
+  });
+  await renderApp('/person/sam/edit', { connection: failingConnection });
+  await typeText('Name', 'Samuel');
+
+  await pressButton('Save');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/out of space/);
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Samuel');
+});
+
+it('does not re-render while changed notes of 100,000 characters are typed and drafted', async () => {
+  const notes = 'x'.repeat(100_000);
+  const renderFields = jest.spyOn(fieldsModule, 'PersonFields');
+  await renderApp('/person/sam/edit', { data: DATA });
+  await typeText('Notes', notes);
+  expect(renderFields).toHaveBeenCalled();
+  renderFields.mockClear();
+
+  await typeText('Notes', `${notes}y`);
+  await typeText('Notes', `${notes}yz`);
+  await act(() => jest.advanceTimersByTimeAsync(3000));
+
+  expect(renderFields).not.toHaveBeenCalled();
+});

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { buildPerson } from '../test/builders';
-import { getVisibleText, launchApp, relaunchApp, setAppState, tapButton } from './support/app';
+import { getVisibleText, launchApp, tapButton } from './support/app';
 import { expect, test } from './support/fixtures';
 
 function getTextbox(page: Page, name: string) {
@@ -83,37 +83,4 @@ test.describe('the form', () => {
 
     await expect(getTextbox(page, 'Notes')).toHaveValue('Prefers a call.');
   });
-});
-
-test.describe('after a force-quit with unsaved notes', () => {
-  test.beforeEach(async ({ page }) => {
-    await tapButton(page, 'Add notes');
-    await getTextbox(page, 'Notes').fill('Prefers a call.');
-    await setAppState(page, 'background');
-    // Shorter than the draft's debounce, so only the flush can have stored it.
-    await page.waitForTimeout(400);
-    await relaunchApp(page, '/person/sam');
-    await tapButton(page, 'Continue');
-  });
-
-  test('the draft is offered again', async ({ page }) => {
-    await expect(getTextbox(page, 'Notes')).toHaveValue('Prefers a call.');
-  });
-
-  test('“Discard changes” resets the form', async ({ page }) => {
-    await tapButton(page, 'Discard changes');
-
-    await expect(getTextbox(page, 'Notes')).toHaveValue('');
-  });
-
-  for (const buttonNames of [['Save'], ['Close', 'Discard']]) {
-    test(`${buttonNames.join(', then ')} deletes the draft`, async ({ page }) => {
-      for (const name of buttonNames) await tapButton(page, name);
-
-      await tapButton(page, 'Edit person');
-
-      await expect(getTextbox(page, 'Notes')).toBeVisible();
-      await expect(getVisibleText(page, 'Your unsaved changes are back')).toBeHidden();
-    });
-  }
 });

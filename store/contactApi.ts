@@ -16,7 +16,7 @@ const contactApi = api.injectEndpoints({
     }),
     importContacts: build.mutation<ContactImportResult, ContactImport>({
       queryFn: createQueryFn(importContacts),
-      invalidatesTags: ['People'],
+      invalidatesTags: ['People', 'Groups'],
     }),
   }),
 });

@@ -2,13 +2,13 @@ import { normalizeSearchText } from '../search/normalizeSearchText';
 import type { ContactIdentity } from './contactIdentity';
 
 /** The match keys of the contacts that are already stored as people. */
-export type ContactIndex = Set<string>;
+type ContactIndex = Set<string>;
 
 /**
  * Two identities are the same contact if they share a key. Each key joins two values, because
  * contact ids repeat across phones, names repeat, and colleagues share a phone number.
  */
-function listMatchKeys({ name, phone, email, contactRef }: ContactIdentity): string[] {
+export function listMatchKeys({ name, phone, email, contactRef }: ContactIdentity): string[] {
   const nameKey = `name:${normalizeSearchText(name)}`;
   const phoneDigits = phone?.replace(/\D+/g, '');
   const addressKeys: string[] = [];
@@ -25,8 +25,8 @@ export function buildContactIndex(identities: readonly ContactIdentity[]): Conta
   return new Set(identities.flatMap(listMatchKeys));
 }
 
-export function hasContact(index: ContactIndex, identity: ContactIdentity): boolean {
-  return listMatchKeys(identity).some((key) => index.has(key));
+export function hasMatch(index: ContactIndex, matchKeys: readonly string[]): boolean {
+  return matchKeys.some((key) => index.has(key));
 }
 
 /** Returns `contacts` without those that match one of `people` or an earlier contact. */
@@ -37,8 +37,9 @@ export function removeDuplicateContacts(
   const index = buildContactIndex(people);
   const uniqueContacts: ContactIdentity[] = [];
   for (const contact of contacts) {
-    if (hasContact(index, contact)) continue;
-    listMatchKeys(contact).forEach((key) => index.add(key));
+    const matchKeys = listMatchKeys(contact);
+    if (hasMatch(index, matchKeys)) continue;
+    matchKeys.forEach((key) => index.add(key));
     uniqueContacts.push(contact);
   }
   return uniqueContacts;

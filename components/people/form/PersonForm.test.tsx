@@ -4,6 +4,8 @@ import { interceptStatements } from '../../../dev/fakes/interceptStatements';
 import { openNodeConnection } from '../../../dev/node/openNodeConnection';
 import { buildPerson } from '../../../test/builders';
 import { createTestDatabase } from '../../../test/createTestDatabase';
+import { emitAppStateChange } from '../../../test/emitAppStateChange';
+import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 import * as notFoundModule from '../PersonNotFoundScreen';
 import * as fieldsModule from './PersonFields';
@@ -15,11 +17,6 @@ afterEach(() => jest.restoreAllMocks());
 async function typeText(label: string, text: string) {
   const input = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(input, text));
-}
-
-async function pressButton(name: string) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 it('opens a new person after Save, without a not-found screen in between', async () => {
@@ -77,4 +74,21 @@ it('does not re-render while changed notes of 100,000 characters are typed and d
   await act(() => jest.advanceTimersByTimeAsync(3000));
 
   expect(renderFields).not.toHaveBeenCalled();
+});
+
+it.each([
+  ['a pause in typing', () => act(() => jest.advanceTimersByTimeAsync(1000))],
+  ['going to the background', () => emitAppStateChange('background')],
+  ['opening the app switcher', () => emitAppStateChange('inactive')],
+])('restores the input of an app that was terminated after %s', async (_description, trigger) => {
+  const { connection } = await renderApp('/person/new');
+  await typeText('Name', 'Eli Stone');
+  await typeText('Notes', 'Met on the train.');
+
+  await trigger();
+  screen.unmount();
+  await renderApp('/person/new', { connection });
+
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Eli Stone');
+  expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Met on the train.');
 });

@@ -24,12 +24,13 @@ export function PeopleScreen({ shouldFocusSearch, onSearchFocused }: Props): Rea
   const isScreenFocused = useIsScreenFocused();
   const [query, setQuery] = useState('');
   const searchFieldRef = useRef<TextInput>(null);
-  const handleSearchFocused = useEffectEvent(onSearchFocused);
 
-  useEffect(() => {
-    if (!shouldFocusSearch || !isScreenFocused) return;
+  const focusSearchField = useEffectEvent(() => {
     searchFieldRef.current?.focus();
-    handleSearchFocused();
+    onSearchFocused();
+  });
+  useEffect(() => {
+    if (shouldFocusSearch && isScreenFocused) focusSearchField();
   }, [shouldFocusSearch, isScreenFocused]);
 
   if (people.length === 0) {

@@ -40,11 +40,6 @@ export function FilterBar({ onSheetHeightChange }: Props): ReactNode {
     scrollViewRef.current?.scrollTo({ x: 0, animated: !isMotionReduced });
   }, [filter, isMotionReduced]);
 
-  function handleSheetClose(): void {
-    setIsSheetOpen(false);
-    onSheetHeightChange(0);
-  }
-
   return (
     <>
       <ScrollView
@@ -89,7 +84,7 @@ export function FilterBar({ onSheetHeightChange }: Props): ReactNode {
         )}
       </ScrollView>
       {isSheetOpen && (
-        <FilterSheet onHeightChange={onSheetHeightChange} onClose={handleSheetClose} />
+        <FilterSheet onHeightChange={onSheetHeightChange} onClose={() => setIsSheetOpen(false)} />
       )}
     </>
   );

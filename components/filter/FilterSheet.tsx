@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../../constants/theme';
@@ -34,6 +34,10 @@ export function FilterSheet({ onHeightChange, onClose }: Props): ReactNode {
   const usedKinds = CATEGORY_KINDS.filter((kind) => categoriesByKind[kind].length > 0);
   const isActive = countFilterCriteria(filter) > 0;
   const includesNeighbors = isIncludingNeighbors(filter);
+
+  // The sheet also unmounts without `onClose`, when a focus replaces the filter bar.
+  const handleUnmount = useEffectEvent(() => onHeightChange(0));
+  useEffect(() => () => handleUnmount(), []);
 
   function handleOpenManager(): void {
     onClose();

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildEntry, buildPerson } from '../../test/builders';
 import { emitAppStateChange } from '../../test/emitAppStateChange';
@@ -47,6 +47,19 @@ it('saves on leaving, so the journal shows the text', async () => {
   await pressButton('Back');
 
   expect(await screen.findByText('Lunch')).toBeOnTheScreen();
+});
+
+it('leaves one screen if Back is tapped twice during the save', async () => {
+  await renderEntryScreen({}, '/fields');
+  await pushRoute(ENTRY_PATH);
+  typeEntryText('Lunch');
+  const backButton = screen.getByRole('button', { name: 'Back' });
+
+  fireEvent.press(backButton);
+  fireEvent.press(backButton);
+  await advanceClock();
+
+  expect(screen.getByText('Custom fields')).toBeOnTheScreen();
 });
 
 it('shows the latest text when the entry is reopened', async () => {
@@ -98,7 +111,7 @@ it('refetches no query after an autosave', async () => {
 
 describe('after a failed save', () => {
   async function renderFailedSave() {
-    const result = await renderEntryScreen();
+    const result = await renderEntryScreen({ people: [buildPerson()] });
     result.onStatement.mockImplementation((source) => {
       if (source === 'COMMIT') throw new Error('database or disk is full');
     });
@@ -134,6 +147,15 @@ describe('after a failed save', () => {
     await pressButton('Keep editing');
 
     expect(screen.getByLabelText('The day')).toHaveDisplayValue('Lunch');
+  });
+
+  it('asks when a screen above the entry leaves for the map', async () => {
+    await renderFailedSave();
+    await pushRoute('/person/sam');
+
+    await pressButton('Show on map');
+
+    expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
   });
 
   it('leaves if the user confirms', async () => {

@@ -31,7 +31,7 @@ export function EntryScreen({ date, personId }: Props): ReactNode {
     return (
       <UnavailableDateScreen
         title="Still to come"
-        message={`${formatLongDate(date)} isn’t here yet. You can write about today or any earlier day.`}
+        message={`${formatLongDate(date)} isn’t here yet. You can write about today or any day before it.`}
       />
     );
   }

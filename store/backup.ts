@@ -26,7 +26,7 @@ export function replaceAllData(
   return (_dispatch, _getState, { database }) => restoreSnapshot(database, snapshot, onProgress);
 }
 
-export function recordExport(): AppThunk<unknown> {
+export function recordExport(): AppThunk<Promise<Error | null>> {
   const lastExportedAt = new Date().toISOString();
   return saveDeviceValue(EXPORT_STATUS, { lastExportedAt, firstUnexportedChangeAt: null });
 }

@@ -17,7 +17,7 @@ export type ExportFlow = {
   acceptOversizedFile(file: BackupFile): Promise<void>;
   shareFile(file: BackupFile): Promise<void>;
   saveFileToDirectory(file: BackupFile): Promise<void>;
-  confirmExport(): void;
+  confirmExport(): Promise<void>;
   cancelExport(): void;
 };
 
@@ -48,12 +48,12 @@ export function useExportFlow(): ExportFlow {
   async function saveFileToDirectory(file: BackupFile): Promise<void> {
     const isSaved = await backupFileService.saveFileToDirectory?.(file);
     if (!isSaved) return;
-    confirmExport();
+    await confirmExport();
     showToast('Backup saved');
   }
 
-  function confirmExport(): void {
-    dispatch(recordExport());
+  async function confirmExport(): Promise<void> {
+    await dispatch(recordExport());
     setState({ step: 'saved' });
   }
 

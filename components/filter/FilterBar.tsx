@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import Animated, { LinearTransition, useReducedMotion } from 'react-native-reanimated';
+import Animated, { LinearTransition } from 'react-native-reanimated';
 
 import { durations, spacing } from '../../constants/theme';
 import { formatInteger } from '../../domain/formatting';
@@ -25,7 +25,6 @@ export function FilterBar({ onSheetHeightChange }: Props): ReactNode {
   const dispatch = useAppDispatch();
   const filter = useAppSelector(selectMapFilter);
   const categoriesByKind = useFocusedSelector(selectCategoriesByKind);
-  const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
@@ -37,8 +36,8 @@ export function FilterBar({ onSheetHeightChange }: Props): ReactNode {
 
   // The active chips lead the bar, so its start is brought into view when they change.
   useEffect(() => {
-    scrollViewRef.current?.scrollTo({ x: 0, animated: !isMotionReduced });
-  }, [filter, isMotionReduced]);
+    scrollViewRef.current?.scrollTo({ x: 0, animated: false });
+  }, [filter]);
 
   return (
     <>

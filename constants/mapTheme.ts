@@ -1,9 +1,28 @@
 import { colors, fonts } from './theme';
 
+/** Past `fullWidthCount` lines thin out and fade, so a dense map does not become a solid mass. */
 export const lineStyles = {
-  dimmed: { color: colors.textPrimary, opacity: 0.09, arrowOpacity: 0.09, width: 1 },
-  normal: { color: colors.textPrimary, opacity: 0.32, arrowOpacity: 0.62, width: 1.1 },
-  highlighted: { color: colors.accent, opacity: 0.95, arrowOpacity: 1, width: 1.7 },
+  dimmed: {
+    color: colors.textPrimary,
+    opacity: 0.1,
+    minOpacity: 0.06,
+    width: 1,
+    fullWidthCount: 100,
+  },
+  normal: {
+    color: colors.textPrimary,
+    opacity: 0.32,
+    minOpacity: 0.2,
+    width: 1.1,
+    fullWidthCount: 130,
+  },
+  highlighted: {
+    color: colors.accent,
+    opacity: 0.95,
+    minOpacity: 0.4,
+    width: 1.7,
+    fullWidthCount: 8,
+  },
 } as const;
 
 export const dotStyle = {
@@ -17,12 +36,14 @@ export const dotStyle = {
   selectedScale: 1.25,
 } as const;
 
-export const arrowStyle = { length: 6.5, halfWidth: 3.8, gap: 5 } as const;
+export const arrowStyle = { length: 6.5, halfWidth: 3.8, gap: 5, opacityRatio: 1.9 } as const;
 
 export const tintStyle = {
   opacity: 0.2,
   /** The tint's radius, as a multiple of the radius that the group's members occupy. */
   radiusRatio: 1.7,
+  /** A region with a larger radius on screen fades, or its tint would wash out the whole view. */
+  maxFullRadius: 130,
 } as const;
 
 /** In points, at a text scale of 1. */

@@ -59,6 +59,9 @@ export function useMapFrame({ width, height }: Size, hasFocus: boolean): FrameSt
     setHeights((current) => ({ ...current, [overlay]: overlayHeight }));
   }
 
+  // A focus unmounts the filter bar, whose sheet then cannot report that it has closed.
+  if (hasFocus && heights.filterSheet > 0) setHeights({ ...heights, filterSheet: 0 });
+
   const isMeasured = hasFocus || (heights.filterBar > 0 && heights.controls > 0);
   return { frame, isMeasured, isSheetOpen, reportHeight };
 }

@@ -17,6 +17,8 @@ type ModelInput = {
 };
 
 const MAX_UNCROWDED_COUNT = 300;
+/** On a crowded map longer links are dimmed, or they would bury every cluster that they cross. */
+const LONG_LINK_LENGTH = 520;
 /** People with at least this many connections rank equally. */
 const MAX_RANKED_CONNECTION_COUNT = 99;
 const MAX_CLOSENESS = 5;
@@ -45,6 +47,12 @@ function getEdgeEmphasis(
   const target = visibilities[edge.targetIndex];
   if (source === 'matched' && target === 'matched') return focused ? 'dimmed' : 'normal';
   return isEdgeVisible(source, target) ? 'dimmed' : null;
+}
+
+function isLongLink(source: MapNode, target: MapNode): boolean {
+  const deltaX = target.x - source.x;
+  const deltaY = target.y - source.y;
+  return deltaX * deltaX + deltaY * deltaY > LONG_LINK_LENGTH * LONG_LINK_LENGTH;
 }
 
 /** Ranks the people in focus first, then the closer ones, then the better connected ones. */
@@ -84,18 +92,22 @@ export function buildMapModel({
     return { id, name, closeness, emphasis, x, y, index, connectionCount, groupIds };
   });
 
+  const nodes = sortByLabelRank(nodesByIndex);
+  const undimmedNodes = nodes.filter((node) => node.emphasis !== 'dimmed');
+  const isCrowded = undimmedNodes.length > MAX_UNCROWDED_COUNT;
+
   const links: MapLink[] = [];
   graph.edges.forEach((edge) => {
     const source = nodesByIndex[edge.sourceIndex];
     const target = nodesByIndex[edge.targetIndex];
-    const emphasis = source && target && getEdgeEmphasis(edge, visibilities, focused);
+    if (!source || !target) return;
+    let emphasis = getEdgeEmphasis(edge, visibilities, focused);
     if (!emphasis) return;
+    if (isCrowded && emphasis === 'normal' && isLongLink(source, target)) emphasis = 'dimmed';
     const { id, label, labelSourcePersonId } = edge.connection;
     links.push({ id, label, isDirected: labelSourcePersonId !== null, emphasis, source, target });
   });
 
-  const nodes = sortByLabelRank(nodesByIndex);
-  const undimmedNodes = nodes.filter((node) => node.emphasis !== 'dimmed');
   return {
     nodes,
     links,
@@ -103,6 +115,6 @@ export function buildMapModel({
     framedNodes: focused ? undimmedNodes : nodes,
     personCount: graph.nodes.length,
     hasFocus: focused !== null,
-    isCrowded: undimmedNodes.length > MAX_UNCROWDED_COUNT,
+    isCrowded,
   };
 }

@@ -12,9 +12,9 @@ export type LevelOfDetail = {
 };
 
 /** Below this zoom dots shrink, though more slowly than the distances between them. */
-const FULL_DOT_ZOOM = 0.7;
-const DOT_SHRINK_EXPONENT = 0.7;
-const MIN_DOT_SCALE = 0.1;
+const FULL_DOT_ZOOM = 0.65;
+const DOT_SHRINK_EXPONENT = 0.78;
+const MIN_DOT_SCALE = 0.07;
 /** The floor of the dot scale for this many undimmed people; it falls as their number grows. */
 const SPARSE_DOT_SCALE = 0.8;
 const SPARSE_NODE_COUNT = 12;

@@ -37,10 +37,11 @@ export async function startTouch(page: Page, ...startPoints: Point[]) {
   };
 }
 
-/** Covers the last point of the way slowly, so that the release leaves no momentum. */
+/** Covers the last points of the way slowly, so that the release leaves no momentum. */
 export async function dragFinger(page: Page, start: Point, end: Point) {
   const touch = await startTouch(page, start);
-  await touch.moveTo({ x: end.x - 1, y: end.y });
+  await touch.moveTo({ x: end.x - 6, y: end.y });
+  await touch.moveTo({ x: end.x - 3, y: end.y });
   await touch.moveTo(end);
   await touch.endTouch();
 }

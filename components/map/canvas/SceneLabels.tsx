@@ -39,6 +39,7 @@ export function SceneLabels({
       role: 'button',
       'aria-label': `${name}, ${closenessStyles[closeness].label}, ${connectionCount}`,
       accessibilityActions: PERSON_ACTIONS,
+      onAccessibilityTap: () => onPersonPress(personId),
       onAccessibilityAction: ({ nativeEvent }) =>
         nativeEvent.actionName === 'connect'
           ? onPersonLongPress(personId)

@@ -2,29 +2,20 @@ import type { ReactNode } from 'react';
 import { PixelRatio } from 'react-native';
 import { G, Path } from 'react-native-svg';
 
-import { lineStyles } from '../../../constants/mapTheme';
+import { arrowStyle, lineStyles } from '../../../constants/mapTheme';
 import type { ShapeLayer } from '../../../domain/map/batchShapes';
 import type { Emphasis } from '../../../domain/map/drawing';
 import { PATH_UNITS_PER_POINT } from '../../../domain/map/pathData';
 
 type Props = { layer: ShapeLayer; emphasis: Emphasis };
 
-/** Past these counts lines thin out, so that a dense map does not turn into a solid mass. */
-const FULL_WIDTH_LINE_COUNTS: Record<Emphasis, number> = {
-  dimmed: 100,
-  normal: 100,
-  highlighted: 10,
-};
-const MIN_OPACITY_RATIO = 0.3;
-
 export function LineLayer({ layer, emphasis }: Props): ReactNode {
   if (layer.lineCount === 0) return null;
-  const { color, opacity, arrowOpacity, width } = lineStyles[emphasis];
-  const idealWidth =
-    width * Math.min(1, Math.sqrt(FULL_WIDTH_LINE_COUNTS[emphasis] / layer.lineCount));
+  const { color, opacity, minOpacity, width, fullWidthCount } = lineStyles[emphasis];
+  const idealWidth = width * Math.min(1, Math.sqrt(fullWidthCount / layer.lineCount));
   // A line of one physical pixel is the cheapest to rasterize. Below that, lines fade instead.
   const lineWidth = Math.max(idealWidth, 1 / PixelRatio.get());
-  const lineOpacity = opacity * Math.max(MIN_OPACITY_RATIO, idealWidth / lineWidth);
+  const lineOpacity = Math.max(minOpacity, (opacity * idealWidth) / lineWidth);
 
   return (
     <G transform={`scale(${1 / PATH_UNITS_PER_POINT})`} fill="none" stroke={color}>
@@ -41,8 +32,8 @@ export function LineLayer({ layer, emphasis }: Props): ReactNode {
         <Path
           testID="arrows"
           d={layer.arrowPath}
-          strokeOpacity={arrowOpacity}
-          strokeWidth={width * PATH_UNITS_PER_POINT}
+          strokeOpacity={Math.min(1, lineOpacity * arrowStyle.opacityRatio)}
+          strokeWidth={lineWidth * PATH_UNITS_PER_POINT}
           strokeLinecap="round"
           strokeLinejoin="round"
         />

@@ -53,6 +53,10 @@ export function ShapeCanvas({ bounds, shapes, regions }: Props): ReactNode {
             rx={region.radiusX * tintStyle.radiusRatio}
             ry={region.radiusY * tintStyle.radiusRatio}
             fill={`url(#${idPrefix}tint${tintColors.indexOf(region.color)})`}
+            fillOpacity={Math.min(
+              1,
+              tintStyle.maxFullRadius / Math.min(region.radiusX, region.radiusY),
+            )}
           />
         ))}
         <LineLayer layer={layers.dimmed} emphasis="dimmed" />

@@ -20,7 +20,8 @@ const CENTER_OFFSETS: Point[] = [
 ];
 /** Leaves room for the names of the dots nearby. */
 const RIM_MARGIN = 4;
-const CENTER_MARGIN = 3;
+/** Keeps the names from papering over the far view. */
+const CENTER_MARGIN = 10;
 
 /** `isCentered` puts the name on the middle of `region` instead of in free space around it. */
 export function placeGroupName(

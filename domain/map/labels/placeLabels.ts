@@ -24,6 +24,7 @@ type LabelInput = {
 };
 
 const MAX_LABEL_COUNT = 90;
+const MAX_THOROUGH_DOT_COUNT = 48;
 const LABEL_MARGIN = 2;
 /** Covering a dimmed dot counts as much as covering this many raster cells of a line. */
 const DIMMED_DOT_WEIGHT = 2;
@@ -48,8 +49,8 @@ export function placeLabels(input: LabelInput): Label[] {
     space.occupied.insertRect(expandRect(label.rect, LABEL_MARGIN));
   }
 
-  function addNames(namedDots: readonly Dot[]): void {
-    labels.push(...placeNames(limitAttempts(namedDots), space, textScale));
+  function addNames(namedDots: readonly Dot[], isThorough: boolean): void {
+    labels.push(...placeNames(limitAttempts(namedDots), space, textScale, isThorough));
   }
 
   function addGroupNames(): void {
@@ -71,12 +72,17 @@ export function placeLabels(input: LabelInput): Label[] {
   undimmedDots.forEach(occupyDot);
   if (!isOverview) addGroupNames();
 
-  addNames(dotsInView);
+  addNames(dotsInView, dotsInView.length <= MAX_THOROUGH_DOT_COUNT);
   limitAttempts(labeledLines).forEach((line) => addLabel(placeLinkLabel(line, space, textScale)));
-  addNames(undimmedDots.filter((dot) => !isInView(dot)));
   if (dotsInView.length + dimmedDots.length <= MAX_DOT_COUNT_FOR_DIMMED_NAMES) {
     dimmedDots.forEach(occupyDot);
-    addNames(dimmedDots);
+    addNames(dimmedDots, false);
   }
+  // The name of someone out of view must not reach into it as a fragment.
+  space.occupied.insertRect(visibleArea);
+  addNames(
+    undimmedDots.filter((dot) => !isInView(dot)),
+    false,
+  );
   return labels;
 }

@@ -22,8 +22,6 @@ const SIDES: Side[] = [
 const NAME_GAP = 2.5;
 /** One raster cell is a line that only grazes a corner of the label. */
 const MAX_UNBACKED_COVERAGE = 1;
-/** Up to this many dots, a name that finds no room moves other names, or else is truncated. */
-const MAX_THOROUGH_DOT_COUNT = 48;
 const TRUNCATED_NAME_LENGTH = 5;
 const MAX_DISPLACEMENT_DEPTH = 3;
 
@@ -45,9 +43,15 @@ function toLabel({ dot, choice }: Placement): Label {
 
 /**
  * Puts each name on the free side of its dot that the fewest lines cross, and occupies that room
- * in `space`. An earlier dot never loses its name to a later one.
+ * in `space`. An earlier dot never loses its name to a later one. With `isThorough`, a name that
+ * finds no room moves other names, or else is truncated.
  */
-export function placeNames(dots: readonly Dot[], space: LabelSpace, textScale: number): Label[] {
+export function placeNames(
+  dots: readonly Dot[],
+  space: LabelSpace,
+  textScale: number,
+  isThorough: boolean,
+): Label[] {
   const { occupied, raster } = space;
   const placements = new Map<Rect, Placement>();
 
@@ -88,7 +92,6 @@ export function placeNames(dots: readonly Dot[], space: LabelSpace, textScale: n
     return true;
   }
 
-  const isThorough = dots.length <= MAX_THOROUGH_DOT_COUNT;
   const maxDepth = isThorough ? MAX_DISPLACEMENT_DEPTH : 0;
   const unplacedDots: Dot[] = [];
   dots.forEach((dot) => {

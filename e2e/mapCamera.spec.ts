@@ -1,13 +1,7 @@
 import { launchApp, relaunchApp, tapButton } from './support/app';
 import { expect, test } from './support/fixtures';
-import {
-  expectDotAt,
-  focusPerson,
-  getDotCenter,
-  getNameLabel,
-  getZoom,
-  listShownNames,
-} from './support/map';
+import { expectDotAt, getDotCenter, getNameLabel, getZoom, listShownNames } from './support/map';
+import { focusPerson } from './support/recall';
 import { EMPTY_POINT, SMALL_MAP } from './support/smallMap';
 import { doubleTapPoint, dragFinger, flingFinger, pinchAround } from './support/touch';
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { sizes, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import { MapSearch } from '../recall/MapSearch';
 import { IconButton } from '../ui/IconButton';
 import { MapGuidance } from './MapGuidance';

@@ -1,5 +1,5 @@
 import { buildConnection } from '../../test/builders';
-import { buildTestModel } from '../../test/mapBuilders';
+import { buildPersonLattice, buildTestModel } from '../../test/mapBuilders';
 
 /** The chain a – b – c – d, of which a and b are in the group "work". */
 const CHAIN = [
@@ -102,4 +102,12 @@ it('orders nodes by closeness, then by connection count', () => {
   const model = buildTestModel(people, { connections });
 
   expect(model.nodes.map((node) => node.id)).toEqual(['d', 'b', 'c', 'a']);
+});
+
+it('dims the long links of a crowded map', () => {
+  const model = buildTestModel(buildPersonLattice(301, 150), {
+    connections: [buildConnection(['p0', 'p1']), buildConnection(['p0', 'p9'])],
+  });
+
+  expect(getEmphases(model.links)).toEqual({ 'p0-p1': 'normal', 'p0-p9': 'dimmed' });
 });

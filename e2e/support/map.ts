@@ -2,7 +2,6 @@ import type { Locator, Page } from '@playwright/test';
 
 import { computeDistance } from '../../domain/layout/geometry';
 import type { Point } from '../../domain/types';
-import { tapButton } from './app';
 import { expect } from './fixtures';
 
 const SETTLE_INTERVAL_MS = 200;
@@ -58,10 +57,4 @@ export function getZoom(page: Page) {
   return page
     .getByTestId('map-camera')
     .evaluate((element) => new DOMMatrix(getComputedStyle(element).transform).a);
-}
-
-export async function focusPerson(page: Page, name: string) {
-  await tapButton(page, 'Who are you meeting?');
-  await page.getByRole('dialog').getByRole('button', { name }).tap();
-  await expect(page.getByRole('heading', { name })).toBeVisible();
 }

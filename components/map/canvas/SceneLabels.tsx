@@ -51,6 +51,7 @@ export function SceneLabels({
     <DrawingLabel
       key={`${label.kind}-${label.id}`}
       testID={`label-${label.kind}-${label.id}`}
+      aria-hidden={label.kind === 'link'}
       label={label}
       textScale={textScale}
       {...(label.kind === 'name' && getPersonProps(label.id))}

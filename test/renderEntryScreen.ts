@@ -22,11 +22,6 @@ export async function pushRoute(path: string) {
   await advanceClock();
 }
 
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceClock();
-}
-
 export function typeEntryText(text: string) {
   fireEvent.changeText(screen.getByLabelText('The day'), text);
 }

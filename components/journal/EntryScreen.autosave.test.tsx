@@ -2,10 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildEntry, buildPerson } from '../../test/builders';
 import { emitAppStateChange } from '../../test/emitAppStateChange';
+import { pressButton } from '../../test/pressButton';
 import {
   advanceClock,
   ENTRY_PATH,
-  pressButton,
   pushRoute,
   renderEntryScreen,
   typeEntryText,

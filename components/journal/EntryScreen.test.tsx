@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildEntry, buildPerson } from '../../test/builders';
+import { pressButton } from '../../test/pressButton';
 import {
   advanceClock,
   ENTRY_PATH,
-  pressButton,
   renderEntryScreen,
   typeEntryText,
 } from '../../test/renderEntryScreen';

@@ -13,14 +13,16 @@ export function ChunkedText({ text }: Props): ReactNode {
     <View testID="chunked-text">
       {chunks.map((chunk, index) => (
         <AppText key={index} selectable>
-          {removeFinalLineBreak(chunk)}
+          {formatChunk(chunk)}
         </AppText>
       ))}
     </View>
   );
 }
 
-/** The next chunk starts on a new line already. */
-function removeFinalLineBreak(chunk: string): string {
-  return chunk.replace(/\r?\n$/, '');
+/** Drops the final line break, since the next chunk starts on a new line already. */
+function formatChunk(chunk: string): string {
+  const text = chunk.replace(/\r?\n$/, '');
+  // An empty last line has no height unless it holds a character.
+  return text === '' || text.endsWith('\n') ? `${text}\u00a0` : text;
 }

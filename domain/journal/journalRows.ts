@@ -1,7 +1,7 @@
 import type { LocalDate } from '../types';
 
 /** A slice of an entry's text or, if `personId` is set, of that attendee's note. */
-export type EntryPreview = { personId: string | null; text: string };
+type EntryPreview = { personId: string | null; text: string };
 
 export type EntrySummary = { date: LocalDate; personIds: string[]; preview: EntryPreview | null };
 

@@ -40,6 +40,8 @@ export function FocusSheet({ personId, onHeightChange }: Props): ReactNode {
 
   const isExpanded = expandedPersonId === personId;
   const lastMet = capitalizeFirstLetter(formatLastMet(person.lastMetDate, today));
+  // The no-break space keeps the number with its noun when the subtitle wraps.
+  const connectionCount = formatCount(neighbors.length, 'connection').replace(' ', '\u00a0');
 
   function handleNeighborPress(neighborId: string): void {
     setExpandedPersonId(null);
@@ -50,7 +52,7 @@ export function FocusSheet({ personId, onHeightChange }: Props): ReactNode {
     <>
       <RecallSheet
         title={person.name}
-        subtitle={`${lastMet} · ${formatCount(neighbors.length, 'connection')}`}
+        subtitle={`${lastMet} · ${connectionCount}`}
         leading={<Avatar person={person} size={48} />}
         maxHeightRatio={MAX_HEIGHT_RATIO}
         onHeightChange={isExpanded ? undefined : onHeightChange}

@@ -35,7 +35,8 @@ export function MapSearch(): ReactNode {
       {isOpen && (
         <PersonPicker
           autoFocus
-          title={PROMPT}
+          title="Find someone"
+          placeholder={PROMPT}
           onSelect={focusPerson}
           onClose={() => setIsOpen(false)}
         />

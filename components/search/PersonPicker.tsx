@@ -10,6 +10,7 @@ type Props = {
   excludedIds?: readonly string[];
   /** Offers to create a person from the typed name, and selects them. */
   canCreate?: boolean;
+  placeholder?: string;
   autoFocus?: boolean;
   /** If it rejects, the picker shows the error; otherwise `onClose` follows. */
   onSelect(personId: string): unknown;

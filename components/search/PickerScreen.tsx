@@ -31,6 +31,7 @@ type Props = {
   /** Makes the rows checkboxes. */
   selectedIds?: ReadonlySet<string>;
   canCreate?: boolean;
+  placeholder?: string;
   autoFocus?: boolean;
   writeError: unknown;
   /** Shown beside the search field. */
@@ -50,6 +51,7 @@ export function PickerScreen({
   candidates: { people, listTitle },
   selectedIds,
   canCreate = false,
+  placeholder = canCreate ? 'Search or add' : 'Search people',
   autoFocus,
   writeError,
   confirmButton,
@@ -110,7 +112,7 @@ export function PickerScreen({
           {creationRow}
           <ButtonRow>
             <SearchField
-              placeholder={canCreate ? 'Search or add a name' : 'Names, tags, notes'}
+              placeholder={placeholder}
               autoFocus={autoFocus}
               value={query}
               onChangeText={setQuery}

@@ -17,7 +17,7 @@ const UNNAMED_RING_RADII = [0.66, 0.53, 0.4];
 const RADIUS_Y = 98;
 const MAX_RADIUS_X = 150;
 /** The room for a dot and its name outside the ellipse. */
-const PADDING = { x: 48, y: 40 };
+const PADDING = { x: 50, y: 46 };
 
 // Offsets are in units of the ellipse's radii. A label pill needs a steep spoke or a very long one.
 const ORIGIN = { x: 0, y: 0 };

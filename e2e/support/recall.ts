@@ -20,8 +20,8 @@ export function buildHubData(count: number) {
   };
 }
 
-/** Searches the open picker for `name` and chooses the first result. */
-export async function pickPerson(page: Page, name: string) {
+/** Searches the open picker for `name` and chooses the row with that name. */
+async function pickPerson(page: Page, name: string) {
   const picker = page.getByRole('dialog');
   await picker.getByRole('searchbox').fill(name);
   await picker.getByRole('heading', { name: /^Results/ }).waitFor();

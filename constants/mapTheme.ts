@@ -41,9 +41,10 @@ export const arrowStyle = { length: 6.5, halfWidth: 3.8, gap: 5, opacityRatio: 1
 export const tintStyle = {
   opacity: 0.2,
   /** The tint's radius, as a multiple of the radius that the group's members occupy. */
-  radiusRatio: 1.7,
+  radiusRatio: 1.6,
+  minAspectRatio: 0.7,
   /** A region with a larger radius on screen fades, or its tint would wash out the whole view. */
-  maxFullRadius: 130,
+  maxFullRadius: 120,
 } as const;
 
 /** In points, at a text scale of 1. */

@@ -7,6 +7,7 @@ import type { Services } from '../services/services';
 import { browserBackupFileService } from './browser/browserBackupFileService';
 import { createBrowserDatabaseService } from './browser/browserDatabaseService';
 import { PhoneFrame } from './browser/PhoneFrame';
+import { suppressCanvasClicks } from './browser/suppressCanvasClicks';
 import { createFakeServices, type FakeServices } from './fakes/fakeServices';
 import { resolveScenario } from './scenarios/resolveScenario';
 import type { Scenario } from './scenarios/scenario';
@@ -34,6 +35,7 @@ const services: Services = {
   databaseService: scenario.wrapDatabaseService?.(databaseService) ?? databaseService,
 };
 
+suppressCanvasClicks();
 registerRootComponent(() => (
   <PhoneFrame>
     <App services={services} />

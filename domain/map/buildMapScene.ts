@@ -23,8 +23,8 @@ export type MapScene = {
 
 /** More lines than this read only as a haze, which a sample of them draws just as well. */
 const MAX_LINE_COUNT = 3000;
-const MAX_REGION_COUNT = 24;
-const MIN_REGION_RADIUS = 10;
+const MAX_REGION_COUNT = 40;
+const MIN_REGION_RADIUS = 6;
 
 /** Returns an even sample of `links` that keeps every highlighted one. */
 function sampleLinks(links: readonly MapLink[]): readonly MapLink[] {

@@ -39,8 +39,8 @@ export function DragOverlay({ detached, dragPoint, sceneCamera, textScale }: Pro
   return (
     <>
       {lines.slice(0, MAX_LINE_COUNT).map(({ source, target, link }) => {
-        const { x, y } = source === dot ? target : source;
-        return <DragLine key={link.id} anchorX={x} anchorY={y} point={point} />;
+        const { x, y, radius } = source === dot ? target : source;
+        return <DragLine key={link.id} anchorX={x} anchorY={y} inset={radius} point={point} />;
       })}
       <Animated.View style={[styles.layer, offsetStyle]}>
         <SelectedDot dot={dot} />
@@ -50,17 +50,25 @@ export function DragOverlay({ detached, dragPoint, sceneCamera, textScale }: Pro
   );
 }
 
-type DragLineProps = { anchorX: number; anchorY: number; point: DerivedValue<Point> };
+/** The line starts `inset` points from its anchor, at the rim of the dot there. */
+type DragLineProps = {
+  anchorX: number;
+  anchorY: number;
+  inset: number;
+  point: DerivedValue<Point>;
+};
 
-function DragLine({ anchorX, anchorY, point }: DragLineProps): ReactNode {
+function DragLine({ anchorX, anchorY, inset, point }: DragLineProps): ReactNode {
   const lineStyle = useAnimatedStyle(() => {
     const { x, y } = point.get();
+    const length = Math.max(0, Math.hypot(x - anchorX, y - anchorY) - inset);
     return {
       transform: [
-        { translateX: (x + anchorX) / 2 },
-        { translateY: (y + anchorY) / 2 },
+        { translateX: anchorX },
+        { translateY: anchorY },
         { rotate: `${Math.atan2(y - anchorY, x - anchorX)}rad` },
-        { scaleX: Math.hypot(x - anchorX, y - anchorY) / LINE_VIEW_LENGTH },
+        { translateX: inset + length / 2 },
+        { scaleX: length / LINE_VIEW_LENGTH },
       ],
     };
   });

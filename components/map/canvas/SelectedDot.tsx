@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -9,15 +9,21 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { DOT_SPRING, dotStyle } from '../../../constants/mapTheme';
-import { closenessStyles, durations, radii } from '../../../constants/theme';
-import type { Dot } from '../../../domain/map/drawing';
+import { closenessStyles, colors, durations, radii } from '../../../constants/theme';
+import { getOuterRadius, type Dot } from '../../../domain/map/drawing';
 
 type Props = { dot: Dot };
 
+/** Only a focused dot has room reserved for its ring; any other ring must stop short of the name. */
+const MIN_RING_RATIO = 1.48;
 const RIPPLE_GROWTH = 3;
 const RIPPLE_TIMING = { duration: 2 * durations.slow, easing: Easing.out(Easing.quad) };
 
-/** Draws `dot` as a view. On mount it springs to its selected size and sends out one ripple. */
+function getCircleStyle({ x, y }: Dot, radius: number): ViewStyle {
+  return { left: x - radius, top: y - radius, width: 2 * radius, height: 2 * radius };
+}
+
+/** Draws `dot` in a ring. On mount it springs to its selected size and sends out one ripple. */
 export function SelectedDot({ dot }: Props): ReactNode {
   const scale = useSharedValue(1);
   const rippleProgress = useSharedValue(0);
@@ -32,17 +38,13 @@ export function SelectedDot({ dot }: Props): ReactNode {
     transform: [{ scale: 1 + RIPPLE_GROWTH * rippleProgress.get() }],
   }));
 
-  const { x, y, radius, closeness } = dot;
-  const { fill, stroke } = closenessStyles[closeness];
-  const circleStyle = {
-    left: x - radius,
-    top: y - radius,
-    width: 2 * radius,
-    height: 2 * radius,
-    borderColor: stroke,
-  };
+  const { fill, stroke } = closenessStyles[dot.closeness];
+  const circleStyle = { ...getCircleStyle(dot, dot.radius), borderColor: stroke };
+  const ringRadius =
+    Math.max(getOuterRadius(dot), dot.radius * MIN_RING_RATIO) + dotStyle.ringWidth / 2;
   return (
     <>
+      <View style={[styles.circle, styles.ring, getCircleStyle(dot, ringRadius)]} />
       <Animated.View style={[styles.circle, circleStyle, rippleStyle]} />
       <Animated.View
         testID="selected-dot"
@@ -54,4 +56,9 @@ export function SelectedDot({ dot }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   circle: { position: 'absolute', borderRadius: radii.pill, borderWidth: 1, pointerEvents: 'none' },
+  ring: {
+    borderWidth: dotStyle.ringWidth,
+    borderColor: colors.accent,
+    backgroundColor: colors.background,
+  },
 });

@@ -23,6 +23,11 @@ function renderGradient(id: string, color: string, opacity: number): ReactElemen
   );
 }
 
+/** Rounds out a narrow region, whose tint would otherwise read as a stripe. */
+function getTintRadius(radius: number, otherRadius: number): number {
+  return Math.max(radius, otherRadius * tintStyle.minAspectRatio) * tintStyle.radiusRatio;
+}
+
 /** Draws tints, lines, glows and dots into one `Svg` that covers `bounds` in its parent. */
 export function ShapeCanvas({ bounds, shapes, regions }: Props): ReactNode {
   const idPrefix = useId();
@@ -50,12 +55,12 @@ export function ShapeCanvas({ bounds, shapes, regions }: Props): ReactNode {
             key={region.id}
             cx={region.x}
             cy={region.y}
-            rx={region.radiusX * tintStyle.radiusRatio}
-            ry={region.radiusY * tintStyle.radiusRatio}
+            rx={getTintRadius(region.radiusX, region.radiusY)}
+            ry={getTintRadius(region.radiusY, region.radiusX)}
             fill={`url(#${idPrefix}tint${tintColors.indexOf(region.color)})`}
             fillOpacity={Math.min(
               1,
-              tintStyle.maxFullRadius / Math.min(region.radiusX, region.radiusY),
+              tintStyle.maxFullRadius / Math.max(region.radiusX, region.radiusY),
             )}
           />
         ))}

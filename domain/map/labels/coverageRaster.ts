@@ -6,7 +6,7 @@ import { containsPoint, type Rect } from '../rect';
 export type CoverageRaster = {
   addPoint(point: Point, weight: number): void;
   /** Ignores a segment that has neither end within the raster's bounds. */
-  addSegment(first: Point, second: Point): void;
+  addSegment(first: Point, second: Point, weight: number): void;
   sumCoverage(rect: Rect): number;
 };
 
@@ -19,7 +19,7 @@ export function createCoverageRaster(bounds: Rect): CoverageRaster {
   const toColumn = (x: number): number => (x - bounds.x) / CELL_SIZE;
   const toRow = (y: number): number => (y - bounds.y) / CELL_SIZE;
 
-  function traceSegment(start: Point, end: Point): void {
+  function traceSegment(start: Point, end: Point, weight: number): void {
     const length = computeDistance(start, end);
     const columnStep = (end.x - start.x) / length;
     const rowStep = (end.y - start.y) / length;
@@ -27,7 +27,7 @@ export function createCoverageRaster(bounds: Rect): CoverageRaster {
     let row = toRow(start.y);
     for (let distance = 0; distance < length; distance += CELL_SIZE) {
       if (column < 0 || column >= columnCount || row < 0 || row >= rowCount) return;
-      cells[Math.floor(row) * columnCount + Math.floor(column)] += 1;
+      cells[Math.floor(row) * columnCount + Math.floor(column)] += weight;
       column += columnStep;
       row += rowStep;
     }
@@ -37,9 +37,9 @@ export function createCoverageRaster(bounds: Rect): CoverageRaster {
     addPoint({ x, y }, weight) {
       cells[Math.floor(toRow(y)) * columnCount + Math.floor(toColumn(x))] += weight;
     },
-    addSegment(first, second) {
-      if (containsPoint(bounds, first)) traceSegment(first, second);
-      else if (containsPoint(bounds, second)) traceSegment(second, first);
+    addSegment(first, second, weight) {
+      if (containsPoint(bounds, first)) traceSegment(first, second, weight);
+      else if (containsPoint(bounds, second)) traceSegment(second, first, weight);
     },
     sumCoverage({ x, y, width, height }) {
       const startColumn = Math.max(0, Math.round(toColumn(x)));

@@ -15,8 +15,8 @@ export type LabelSpace = {
 };
 
 type Request<Candidate> = {
-  /** The position of what the label belongs to. */
-  anchor: Point;
+  /** The area that must contain the label. */
+  container: Rect;
   /** In descending preference. */
   candidates: readonly Candidate[];
   getRect(candidate: Candidate): Rect;
@@ -28,6 +28,7 @@ export type Choice<Candidate> = { candidate: Candidate; rect: Rect; coverage: nu
 
 /** Among more lines than this no side of a dot is free of them, so none is traced. */
 const MAX_TRACED_LINE_COUNT = 260;
+const HIGHLIGHTED_LINE_WEIGHT = 2;
 const DOT_MARGIN = 1;
 
 export function getDotRect(dot: Dot): Rect {
@@ -42,7 +43,13 @@ export function createLabelSpace(
   const occupied = createSpatialGrid(bounds);
   const raster = createCoverageRaster(bounds);
   if (lines.length <= MAX_TRACED_LINE_COUNT) {
-    lines.forEach((line) => raster.addSegment(line.source, line.target));
+    lines.forEach(({ source, target, link }) =>
+      raster.addSegment(
+        source,
+        target,
+        link.emphasis === 'highlighted' ? HIGHLIGHTED_LINE_WEIGHT : 1,
+      ),
+    );
   }
   return { occupied, raster, bounds, visibleArea };
 }
@@ -57,11 +64,10 @@ export function chooseCandidate<Candidate>(
   space: LabelSpace,
   request: Request<Candidate>,
 ): Choice<Candidate> | null {
-  const container = getContainer(space, request.anchor);
   let best: Choice<Candidate> | null = null;
   for (const candidate of request.candidates) {
     const rect = request.getRect(candidate);
-    if (!containsRect(container, rect) || space.occupied.findOverlap(rect)) continue;
+    if (!containsRect(request.container, rect) || space.occupied.findOverlap(rect)) continue;
     const coverage = space.raster.sumCoverage(rect);
     if (!best || coverage < best.coverage) best = { candidate, rect, coverage };
     if (coverage <= request.acceptedCoverage) break;

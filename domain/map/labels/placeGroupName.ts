@@ -36,7 +36,7 @@ export function placeGroupName(
   const size = { width, height: height + 2 * margin };
 
   const choice = chooseCandidate(space, {
-    anchor: region,
+    container: space.visibleArea,
     candidates: isCentered ? CENTER_OFFSETS : RIM_OFFSETS,
     getRect: ({ x, y }) => createCenteredRect(region.x + x * radiusX, region.y + y * radiusY, size),
     acceptedCoverage: 0,

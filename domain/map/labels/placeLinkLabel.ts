@@ -42,15 +42,14 @@ export function placeLinkLabel(line: Line, space: LabelSpace, textScale: number)
   const length = computeDistance(line.source, line.target);
   if (!text || length < MIN_LINE_LENGTH) return null;
   const size = measureLabel('link', text, textScale);
-  const anchor = getPointAlong(line, 0.5);
 
   const candidates = listRectsOnLine(line, size);
   if (emphasis === 'highlighted' || (candidates.length === 0 && length >= MIN_SIDE_LINE_LENGTH)) {
-    candidates.push(...listRectsBesideLine(anchor, size));
+    candidates.push(...listRectsBesideLine(getPointAlong(line, 0.5), size));
   }
   // A pill is opaque, so the lines beneath it do not matter.
   const choice = chooseCandidate(space, {
-    anchor,
+    container: space.visibleArea,
     candidates,
     getRect: (rect) => rect,
     acceptedCoverage: Infinity,

@@ -9,7 +9,7 @@ type Side = { direction: Point; shift: Point; align: LabelAlignment };
 
 type Placement = { dot: Dot; choice: Choice<Side> };
 
-const SIDES: Side[] = [
+const MAIN_SIDES: Side[] = [
   { direction: { x: 0, y: 1 }, shift: { x: 0, y: 0.5 }, align: 'center' },
   { direction: { x: 0, y: -1 }, shift: { x: 0, y: -0.5 }, align: 'center' },
   { direction: { x: 1, y: 0 }, shift: { x: 0.5, y: 0 }, align: 'start' },
@@ -18,6 +18,13 @@ const SIDES: Side[] = [
   { direction: { x: 0.6, y: 1 }, shift: { x: -0.5, y: 0.5 }, align: 'end' },
   { direction: { x: -0.6, y: -1 }, shift: { x: 0.5, y: -0.5 }, align: 'start' },
   { direction: { x: 0.6, y: -1 }, shift: { x: -0.5, y: -0.5 }, align: 'end' },
+];
+const ALL_SIDES: Side[] = [
+  ...MAIN_SIDES,
+  { direction: { x: 1, y: 0 }, shift: { x: 0.5, y: 0.4 }, align: 'start' },
+  { direction: { x: 1, y: 0 }, shift: { x: 0.5, y: -0.4 }, align: 'start' },
+  { direction: { x: -1, y: 0 }, shift: { x: -0.5, y: 0.4 }, align: 'end' },
+  { direction: { x: -1, y: 0 }, shift: { x: -0.5, y: -0.4 }, align: 'end' },
 ];
 const NAME_GAP = 2.5;
 /** One raster cell is a line that only grazes a corner of the label. */
@@ -53,6 +60,7 @@ export function placeNames(
   isThorough: boolean,
 ): Label[] {
   const { occupied, raster } = space;
+  const sides = isThorough ? ALL_SIDES : MAIN_SIDES;
   const placements = new Map<Rect, Placement>();
 
   /** Takes `side` if a single name is in the way and that name finds room elsewhere. */
@@ -80,13 +88,13 @@ export function placeNames(
   function tryPlacingName(dot: Dot, size: Size, depth: number): boolean {
     const getRect = (side: Side): Rect => getNameRect(dot, size, side);
     const choice = chooseCandidate(space, {
-      anchor: dot,
-      candidates: SIDES,
+      container: getContainer(space, dot),
+      candidates: sides,
       getRect,
       acceptedCoverage: 0,
     });
     if (!choice)
-      return depth > 0 && SIDES.some((side) => tryDisplacingName(dot, size, side, depth));
+      return depth > 0 && sides.some((side) => tryDisplacingName(dot, size, side, depth));
     occupied.insertRect(choice.rect);
     placements.set(choice.rect, { dot, choice });
     return true;

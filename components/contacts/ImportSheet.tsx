@@ -73,7 +73,7 @@ export function ImportSheet({ contacts, newContactCount, onImported, onClose }: 
       {canCreateGroup && (
         <SwitchRow
           title={`Group as “${suggestedName}”`}
-          subtitle="Starts a group named after their company."
+          subtitle="Creates this group."
           isOn={shouldCreateGroup}
           onChange={setShouldCreateGroup}
         />

@@ -20,7 +20,8 @@ function getNameVariant(name: string): 'display' | 'title' | 'heading' {
 }
 
 export function PersonHeader({ person }: Props): ReactNode {
-  const today = useToday();
+  // Non-breaking spaces make the phrase wrap as a whole.
+  const lastMet = formatLastMet(person.lastMetDate, useToday()).replaceAll(' ', '\u00a0');
   return (
     <View style={styles.header}>
       <View style={styles.identity}>
@@ -30,7 +31,7 @@ export function PersonHeader({ person }: Props): ReactNode {
             {person.name}
           </AppText>
           <AppText variant="subtitle">
-            {`${closenessStyles[person.closeness].label} · ${formatLastMet(person.lastMetDate, today)}`}
+            {`${closenessStyles[person.closeness].label} · ${lastMet}`}
           </AppText>
         </View>
       </View>

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
 import { useIsScreenFocused } from '../../../hooks/useIsScreenFocused';
@@ -19,9 +20,13 @@ type Props = { shouldFocusSearch: boolean; onSearchFocused(): void };
 const ADD_ACTION = { label: 'Add person', onPress: () => router.push('/person/new') };
 const IMPORT_ACTION = { label: 'Import from Contacts', onPress: () => router.push('/import') };
 
+/** In a narrower app, the search field would clip its full placeholder. */
+const MIN_FULL_PLACEHOLDER_WIDTH = 350;
+
 export function PeopleScreen({ shouldFocusSearch, onSearchFocused }: Props): ReactNode {
   const people = useFocusedSelector(selectSortedPeople);
   const isScreenFocused = useIsScreenFocused();
+  const isNarrow = useSafeAreaFrame().width < MIN_FULL_PLACEHOLDER_WIDTH;
   const [query, setQuery] = useState('');
   const searchFieldRef = useRef<TextInput>(null);
 
@@ -57,7 +62,7 @@ export function PeopleScreen({ shouldFocusSearch, onSearchFocused }: Props): Rea
       <BottomBar>
         <SearchField
           ref={searchFieldRef}
-          placeholder="Names, tags, notes"
+          placeholder={isNarrow ? 'Search people' : 'Names, tags, notes'}
           value={query}
           onChangeText={setQuery}
         />

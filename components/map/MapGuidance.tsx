@@ -34,7 +34,7 @@ export function MapGuidance({ shownCount, onLayoutPress }: Props): ReactNode {
   }
   if (shownCount >= 2 && !isHintDismissed) {
     return (
-      <MapNotice message="To connect two people, hold one, then tap the other.">
+      <MapNotice message="Hold one person, then tap another to connect them.">
         <IconButton
           icon="close-outline"
           label="Dismiss hint"

@@ -11,7 +11,7 @@ jest.mock('expo-haptics', () => ({
   impactAsync: jest.fn(),
 }));
 
-const HINT = 'To connect two people, hold one, then tap the other.';
+const HINT = 'Hold one person, then tap another to connect them.';
 const SAM = buildPerson({ id: 'sam', name: 'Sam Rivera', x: 0, y: -20 });
 const ADA = buildPerson({ id: 'ada', name: 'Ada Lin' });
 

@@ -40,10 +40,10 @@ export function MapView({ size }: Props): ReactNode {
   const layout = useLayoutRecomputation(model, viewport.resetCamera);
   const selection = usePersonSelection(model);
   const { connectionSource, clearSelection } = selection;
-  const drag = usePersonDrag(() => {
-    clearSelection();
+  const drag = usePersonDrag({
+    onDragStart: clearSelection,
     // A camera that still fits the people would follow the drop and shift the map.
-    viewport.saveCamera(viewport.targetCamera);
+    onDrop: () => viewport.saveCamera(viewport.targetCamera),
   });
 
   return (

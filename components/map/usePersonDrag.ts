@@ -22,7 +22,9 @@ export type PersonDrag = {
   cancelDrag(target: DragTarget): void;
 };
 
-export function usePersonDrag(onDragStart: () => void): PersonDrag {
+type DragListeners = { onDragStart(): void; onDrop(): void };
+
+export function usePersonDrag({ onDragStart, onDrop }: DragListeners): PersonDrag {
   const movePeople = useMovePeople();
   const [draggedId, setDraggedId] = useState<string | null>(null);
   const dragPoint = useSharedValue(ORIGIN);
@@ -43,6 +45,7 @@ export function usePersonDrag(onDragStart: () => void): PersonDrag {
 
   const dropPerson = useLatestCallback(async (target: DragTarget, point: Point) => {
     playDropHaptic();
+    onDrop();
     const message = `Moved ${getFirstName(target.name)}`;
     const isSaved = await movePeople({ positions: { [target.id]: point }, message });
     if (isSaved) setDraggedId(null);

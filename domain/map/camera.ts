@@ -1,7 +1,7 @@
 import type { Point, Size } from '../types';
 import type { Rect } from './rect';
 
-// Gestures call these functions on the UI thread, so each one is a worklet. A worklet is not
+// The functions that gestures call on the UI thread are worklets. A worklet is not
 // hoisted: it must be declared before the worklets that call it.
 
 /** Maps world coordinates to the screen: `screen = world * scale + (x, y)`. */
@@ -42,12 +42,10 @@ export function toWorldRect(camera: Camera, rect: Rect): Rect {
 }
 
 export function invertCamera({ x, y, scale }: Camera): Camera {
-  'worklet';
   return { x: -x / scale, y: -y / scale, scale: 1 / scale };
 }
 
 export function isSameCamera(first: Camera, second: Camera): boolean {
-  'worklet';
   return first.x === second.x && first.y === second.y && first.scale === second.scale;
 }
 

@@ -25,6 +25,7 @@ export async function getElementCenter(locator: Locator): Promise<Point> {
 
 /** Returns where a labeled person's dot is on the page, once the camera has come to rest. */
 export async function getDotCenter(page: Page, name: string): Promise<Point> {
+  await expect(page.getByTestId('drag-line')).toHaveCount(0);
   const labelTestId = await getNameLabel(page, name).getAttribute('data-testid');
   const glow = page
     .getByTestId('map-canvas')

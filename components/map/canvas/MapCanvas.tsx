@@ -69,7 +69,7 @@ export function MapCanvas({
             style={[styles.layer, toTransformStyle(invertCamera(scene.camera))]}
           >
             <ShapeCanvas bounds={scene.bounds} shapes={scene.shapes} regions={scene.regions} />
-            {selectedDot && <SelectedDot key={selectedDot.id} dot={selectedDot} />}
+            {selectedDot && <SelectedDot key={selectedDot.id} hasRing dot={selectedDot} />}
             <SceneLabels
               labels={scene.labels}
               textScale={scene.textScale}

@@ -12,7 +12,7 @@ import { DOT_SPRING, dotStyle } from '../../../constants/mapTheme';
 import { closenessStyles, colors, durations, radii } from '../../../constants/theme';
 import { getOuterRadius, type Dot } from '../../../domain/map/drawing';
 
-type Props = { dot: Dot };
+type Props = { dot: Dot; hasRing?: boolean };
 
 /** Only a focused dot has room reserved for its ring; any other ring must stop short of the name. */
 const MIN_RING_RATIO = 1.48;
@@ -23,8 +23,8 @@ function getCircleStyle({ x, y }: Dot, radius: number): ViewStyle {
   return { left: x - radius, top: y - radius, width: 2 * radius, height: 2 * radius };
 }
 
-/** Draws `dot` in a ring. On mount it springs to its selected size and sends out one ripple. */
-export function SelectedDot({ dot }: Props): ReactNode {
+/** Draws `dot` as a view. On mount it springs to its selected size and sends out one ripple. */
+export function SelectedDot({ dot, hasRing }: Props): ReactNode {
   const scale = useSharedValue(1);
   const rippleProgress = useSharedValue(0);
   useEffect(() => {
@@ -44,7 +44,7 @@ export function SelectedDot({ dot }: Props): ReactNode {
     Math.max(getOuterRadius(dot), dot.radius * MIN_RING_RATIO) + dotStyle.ringWidth / 2;
   return (
     <>
-      <View style={[styles.circle, styles.ring, getCircleStyle(dot, ringRadius)]} />
+      {hasRing && <View style={[styles.circle, styles.ring, getCircleStyle(dot, ringRadius)]} />}
       <Animated.View style={[styles.circle, circleStyle, rippleStyle]} />
       <Animated.View
         testID="selected-dot"

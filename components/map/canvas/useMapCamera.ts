@@ -29,7 +29,7 @@ type Options = {
   onCameraChange(camera: Camera): void;
 };
 
-/** Its identity is constant, and its functions are worklets. */
+/** Its identity is constant, and `finishMove` is a worklet. */
 export type CameraControls = {
   camera: SharedValue<Camera>;
   limits: SharedValue<CameraLimits>;

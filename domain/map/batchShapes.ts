@@ -4,7 +4,7 @@ import type { Closeness } from '../types';
 import { getOuterRadius, type Dot, type Emphasis, type Line } from './drawing';
 import { formatPathPoint, formatRelativeCircle } from './pathData';
 
-export type DotBatch = { closeness: Closeness; radius: number; path: string };
+type DotBatch = { closeness: Closeness; radius: number; path: string };
 
 /** The path data of everything that has one emphasis. */
 export type ShapeLayer = {

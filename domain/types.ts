@@ -59,12 +59,12 @@ export type ConnectionSummary = Omit<Connection, 'createdAt'>;
 
 export type Group = { id: string; name: string; color: string };
 export type Tag = { id: string; name: string };
-export type PersonGroup = { personId: string; groupId: string };
-export type PersonTag = { personId: string; tagId: string };
+type PersonGroup = { personId: string; groupId: string };
+type PersonTag = { personId: string; tagId: string };
 
 export type FieldDef = { id: string; name: string; type: FieldType; order: number };
 /** `value` is free text, a decimal number such as `-12.5`, or a `LocalDate`, by the field's type. */
-export type FieldValue = { personId: string; fieldId: string; value: string };
+type FieldValue = { personId: string; fieldId: string; value: string };
 
 export type Entry = { id: string; date: LocalDate; text: string; updatedAt: Timestamp };
 export type EntryPerson = { entryId: string; personId: string; note: string | null };

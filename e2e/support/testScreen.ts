@@ -5,6 +5,18 @@ import { expect, test } from './fixtures';
 
 const SETTLE_DELAY_MS = 400;
 
+/** Reserves the status bar and home indicator of the phones that have these screen widths. */
+const SAFE_AREA_INSETS = {
+  320: { top: 20, bottom: 0 },
+  390: { top: 47, bottom: 34 },
+  430: { top: 59, bottom: 34 },
+};
+
+async function emulateSafeArea(page: Page, width: number) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS[width] });
+}
+
 async function findSeriousViolations(page: Page) {
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   return violations
@@ -18,6 +30,7 @@ async function findSeriousViolations(page: Page) {
  */
 export function testScreen(name: string, openState: (page: Page) => Promise<void>) {
   test(`screen: ${name}`, async ({ page, viewport }, { project }) => {
+    await emulateSafeArea(page, viewport.width);
     await openState(page);
     await page.waitForTimeout(SETTLE_DELAY_MS);
 

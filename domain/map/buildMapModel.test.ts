@@ -64,6 +64,14 @@ describe('with a focused person', () => {
     expect(model.framedNodes.map((node) => node.id)).toEqual(['d', 'c']);
   });
 
+  it('does not frame a connection who is far from all the others', () => {
+    const people = CHAIN.map((person) => (person.id === 'a' ? { ...person, x: -5000 } : person));
+
+    const model = buildTestModel(people, { connections, focus: { kind: 'person', personId: 'b' } });
+
+    expect(model.framedNodes.map((node) => node.id)).toEqual(['b', 'c']);
+  });
+
   it('ignores the focus once they are deleted', () => {
     expect(buildTestModel(CHAIN.slice(0, 3), { connections, focus }).hasFocus).toBe(false);
   });

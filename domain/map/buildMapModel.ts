@@ -1,6 +1,7 @@
 import type { Graph, GraphEdge } from '../graph/buildGraph';
 import type { Group, Positions } from '../types';
 import type { Emphasis } from './drawing';
+import { excludeOutliers } from './excludeOutliers';
 import { findGroupRegions } from './findGroupRegions';
 import { isEdgeVisible, type NodeVisibility } from './mapFilter';
 import type { MapFocus } from './mapFocus';
@@ -72,6 +73,12 @@ function sortByLabelRank(nodes: readonly (MapNode | null)[]): MapNode[] {
   return buckets.flat();
 }
 
+/** A path is framed whole. Around one person, the most distant connections may stay out of view. */
+function listFramedNodes(focusedNodes: MapNode[]): MapNode[] {
+  const anchors = focusedNodes.filter((node) => node.emphasis === 'highlighted');
+  return anchors.length === 1 ? excludeOutliers(focusedNodes, anchors[0]) : focusedNodes;
+}
+
 /** Applies the filter and the focus to the people who have a position. */
 export function buildMapModel({
   graph,
@@ -112,7 +119,7 @@ export function buildMapModel({
     nodes,
     links,
     regions: focused ? [] : findGroupRegions(undimmedNodes, groups),
-    framedNodes: focused ? undimmedNodes : nodes,
+    framedNodes: focused ? listFramedNodes(undimmedNodes) : nodes,
     personCount: graph.nodes.length,
     hasFocus: focused !== null,
     isCrowded,

@@ -89,3 +89,14 @@ it('names a group in the far view of a crowded map', () => {
 
   expect(buildTestScene(model, { scale: 0.1 }).labels.map((label) => label.text)).toEqual(['Work']);
 });
+
+it('names a focused connection who is out of view where their line leaves it', () => {
+  const model = buildTestModel([PAIR[0], { id: 'b', name: 'Ada Lin', x: 100, y: 5000 }], {
+    connections: [buildConnection(['a', 'b'])],
+    focus: { kind: 'person', personId: 'a' },
+  });
+
+  const label = buildTestScene(model).labels.find(({ text }) => text === 'to Ada Lin');
+
+  expect(label.rect.y + label.rect.height / 2).toBeCloseTo(920);
+});

@@ -2,6 +2,7 @@ import { batchShapes, type Shapes } from './batchShapes';
 import { getSceneBounds, toScreenPoint, toWorldRect, type Camera } from './camera';
 import { createDot, type Dot, type Label, type Line, type Region } from './drawing';
 import type { MapFrame } from './framing';
+import { addExitAnchors } from './labels/addExitAnchors';
 import { placeLabels } from './labels/placeLabels';
 import { shortenNames } from './labels/shortenNames';
 import { getLevelOfDetail, type LevelOfDetail } from './levelOfDetail';
@@ -89,8 +90,9 @@ export function buildMapScene(
   const { dots, lines } = projectGraph(model, camera, bounds, detail);
   const regions = projectRegions(model.regions, camera, bounds);
   const labeledDots = detail.hasLabels ? dots : [];
+  const namedDots = detail.hasShortNames ? shortenNames(labeledDots) : labeledDots;
   const labels = placeLabels({
-    dots: detail.hasShortNames ? shortenNames(labeledDots) : labeledDots,
+    dots: model.hasFocus ? addExitAnchors(namedDots, lines, frame.freeArea) : namedDots,
     lines: detail.hasLabels ? lines : [],
     regions,
     bounds,

@@ -12,6 +12,7 @@ import {
   type ListedContact,
 } from '../../domain/contacts/contactList';
 import { formatInteger } from '../../domain/formatting';
+import { useIdSelection } from '../../hooks/useIdSelection';
 import { BottomBar } from '../ui/BottomBar';
 import { Button } from '../ui/Button';
 import { Divider } from '../ui/Divider';
@@ -25,7 +26,6 @@ import { ContactListHeading } from './ContactListHeading';
 import { ContactRow } from './ContactRow';
 import { ImportResultNotice } from './ImportResultNotice';
 import { ImportSheet } from './ImportSheet';
-import { useIdSelection } from './useIdSelection';
 
 type Props = {
   contacts: readonly ListedContact[];

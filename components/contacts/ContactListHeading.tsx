@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { ListedContact } from '../../domain/contacts/contactList';
+import { createSelectAllAction } from '../ui/createSelectAllAction';
 import { Section } from '../ui/Section';
 
 type Props = {
@@ -23,11 +24,12 @@ export function ContactListHeading({
   const contactIds = contacts.map(({ id }) => id);
   const selectableIds = contactIds.filter((id) => !importedIds.has(id));
   const areAllSelected = selectableIds.every((id) => selectedIds.has(id));
-  const action = {
-    label: `${areAllSelected ? 'Deselect' : 'Select'} ${isSearching ? 'all results' : 'all'}`,
-    // Imported contacts are included, so that the import reports them as skipped.
-    onPress: () => onSelectionChange(contactIds, !areAllSelected),
-  };
+  // Imported contacts are included, so that the import reports them as skipped.
+  const action = createSelectAllAction(
+    isSearching ? 'all results' : 'all',
+    areAllSelected,
+    (isSelected) => onSelectionChange(contactIds, isSelected),
+  );
 
   return (
     <Section

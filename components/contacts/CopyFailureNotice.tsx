@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import type { PersonIdentity } from '../../db/contactRepository';
 import { useServices } from '../../hooks/useServices';
+import { openPerson } from '../people/openPerson';
 import { InlineError } from '../ui/InlineError';
 import { Notice } from '../ui/Notice';
 
@@ -40,7 +40,7 @@ export function CopyFailureNotice({ failure }: Props): ReactNode {
           icon="people-outline"
           title="This contact is already on your map"
           message={`You know them as ${failure.person.name}, so nothing was copied.`}
-          action={{ label: 'Open', onPress: () => router.push(`/person/${failure.person.id}`) }}
+          action={{ label: 'Open', onPress: () => openPerson(failure.person.id) }}
         />
       );
     case 'unreadable':

@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../../constants/theme';
 import { getFirstName } from '../../domain/names';
 import type { PersonSummary } from '../../domain/types';
+import { openPerson } from '../people/openPerson';
 import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
 import { Card } from '../ui/Card';
@@ -49,7 +49,7 @@ export function AttendeeCard({
       <View style={styles.row}>
         <Touchable
           aria-label={`Open ${person.name}`}
-          onPress={() => router.push(`/person/${person.id}`)}
+          onPress={() => openPerson(person.id)}
           style={[styles.row, styles.person]}
         >
           <Avatar person={person} size={AVATAR_SIZE} />

@@ -53,6 +53,6 @@ export function PeopleHeader(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.sm, paddingTop: spacing.md },
+  header: { gap: spacing.sm },
   sortOptions: { justifyContent: 'center' },
 });

@@ -6,6 +6,8 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
 import { useIsScreenFocused } from '../../../hooks/useIsScreenFocused';
 import { selectSortedPeople } from '../../../store/sortedPeople';
+import { PersonList } from '../../search/PersonList';
+import { usePersonSearch } from '../../search/usePersonSearch';
 import { BottomBar } from '../../ui/BottomBar';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -13,7 +15,8 @@ import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { ScreenScrollView } from '../../ui/ScreenScrollView';
 import { SearchField } from '../../ui/SearchField';
-import { PeopleList } from './PeopleList';
+import { openPerson } from '../openPerson';
+import { PeopleHeader } from './PeopleHeader';
 
 type Props = { shouldFocusSearch: boolean; onSearchFocused(): void };
 
@@ -28,6 +31,7 @@ export function PeopleScreen({ shouldFocusSearch, onSearchFocused }: Props): Rea
   const isScreenFocused = useIsScreenFocused();
   const isNarrow = useSafeAreaFrame().width < MIN_FULL_PLACEHOLDER_WIDTH;
   const [query, setQuery] = useState('');
+  const search = usePersonSearch(people, query);
   const searchFieldRef = useRef<TextInput>(null);
 
   const focusSearchField = useEffectEvent(() => {
@@ -58,7 +62,7 @@ export function PeopleScreen({ shouldFocusSearch, onSearchFocused }: Props): Rea
 
   return (
     <Screen>
-      <PeopleList people={people} query={query} />
+      <PersonList search={search} header={<PeopleHeader />} onPersonPress={openPerson} />
       <BottomBar>
         <SearchField
           ref={searchFieldRef}

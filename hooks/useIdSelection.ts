@@ -6,8 +6,8 @@ type IdSelection = {
   clearSelection(): void;
 };
 
-export function useIdSelection(): IdSelection {
-  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
+export function useIdSelection(initialIds: readonly string[] = []): IdSelection {
+  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(() => new Set(initialIds));
 
   function setSelected(ids: readonly string[], isSelected: boolean): void {
     setSelectedIds((currentIds) => {

@@ -1,5 +1,5 @@
 import { getFirstName } from '../names';
-import { isUsedAsName } from './isUsedAsName';
+import { isFollowedByVerb, isUsedAsName } from './isUsedAsName';
 import {
   isAfterPunctuation,
   isCapitalized,
@@ -21,7 +21,8 @@ export type NamePattern = {
 };
 
 const HAN_LETTER = /[\u3400-\u9fff]/;
-const CAPITALIZED_NON_NAME = /^(i|(mon|tues|wednes|thurs|fri|satur|sun)day)$/;
+const CAPITALIZED_NON_NAME = /^(i|(mon|tues|wednes|thurs|fri|satur|sun)day|c[efot]o|vp|q[1-4])$/;
+const LOCATIVE_PREPOSITION = /^(at|in|near|outside|during)$/;
 
 function tokenizeFirstName(name: string): Tokens {
   return tokenizeWords(getFirstName(name));
@@ -123,7 +124,18 @@ function isOtherSurname(
 function isPrecededByOtherName(tokens: Tokens, start: number, { fullName }: NamePattern): boolean {
   if (start === 0 || isAfterPunctuation(tokens[start])) return false;
   const previous = tokens[start - 1];
-  return !isSentenceStart(previous) && isUnrelatedProperNoun(previous, fullName);
+  return (
+    !isSentenceStart(previous) &&
+    isUnrelatedProperNoun(previous, fullName) &&
+    !isSubjectAfterLocation(tokens, start)
+  );
+}
+
+/** Matches "Sam" in "At Northwind Sam said", but not "Ann" in "at Mary Ann’s place". */
+function isSubjectAfterLocation(tokens: Tokens, start: number): boolean {
+  let index = start - 1;
+  while (isCapitalized(tokens[index]) && !isSentenceStart(tokens[index])) index -= 1;
+  return LOCATIVE_PREPOSITION.test(tokens[index].key) && isFollowedByVerb(tokens, start);
 }
 
 function isUnrelatedProperNoun(token: WordToken, fullName: Tokens): boolean {

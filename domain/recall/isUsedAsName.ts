@@ -16,19 +16,28 @@ const WORDS_BEFORE_DATE = createWordSet(
   'in by for from of to until since this next last early late',
 );
 const WORDS_BEFORE_PERSON = createWordSet('with met saw ask asked tell told call called');
-const WORDS_AFTER_PERSON = createWordSet(
-  `and is will can could would should might had did said told came gave got went took made sent met
+const IRREGULAR_VERBS = createWordSet(
+  `is will can could would should might had did said told came gave got went took made sent met
    left thought brought bought isn't wasn't hasn't doesn't didn't won't can't`,
 );
 /** Matches "wants" and "asked", but not "discuss", "focus", "this", "always" or "need". */
 const INFLECTED_VERB = /^(?!always$).+(?:[^siu]s|[^e]ed)$/;
+
+function isVerb({ key }: WordToken): boolean {
+  return IRREGULAR_VERBS.has(key) || INFLECTED_VERB.test(key);
+}
+
+export function isFollowedByVerb(tokens: readonly WordToken[], index: number): boolean {
+  const next = tokens[index + 1];
+  return next !== undefined && !isAfterPunctuation(next) && isVerb(next);
+}
 
 function hasPersonContext(previous?: WordToken, next?: WordToken): boolean {
   if (previous !== undefined && WORDS_BEFORE_PERSON.has(previous.key)) return true;
   if (next === undefined) return false;
   // A possessive ("Will’s") or a heading ("Will: wants a quote").
   if (isAfterPunctuation(next)) return /^['’:]/.test(next.separator);
-  return WORDS_AFTER_PERSON.has(next.key) || INFLECTED_VERB.test(next.key);
+  return next.key === 'and' || isVerb(next);
 }
 
 /**

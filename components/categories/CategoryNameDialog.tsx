@@ -1,6 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { categoryNameSchema, type CategoryKind } from '../../domain/categories/category';
+import {
+  categoryNameSchema,
+  parseCategoryName,
+  type CategoryKind,
+} from '../../domain/categories/category';
 import { PromptDialog } from '../ui/PromptDialog';
 import { CATEGORY_TEXT } from './categoryText';
 
@@ -12,7 +16,7 @@ type Props = {
   onClose(): void;
 };
 
-export function CategoryNameDialog({ kind, currentName, ...dialogProps }: Props): ReactNode {
+export function CategoryNameDialog({ kind, currentName, onSubmit, onClose }: Props): ReactNode {
   const { singular, namePlaceholder } = CATEGORY_TEXT[kind];
   const isNew = currentName === undefined;
   return (
@@ -24,7 +28,8 @@ export function CategoryNameDialog({ kind, currentName, ...dialogProps }: Props)
       initialText={currentName}
       autoCapitalize={kind === 'group' ? 'words' : 'none'}
       schema={categoryNameSchema}
-      {...dialogProps}
+      onSubmit={(text) => onSubmit(parseCategoryName(kind, text))}
+      onClose={onClose}
     />
   );
 }

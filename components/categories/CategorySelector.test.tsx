@@ -28,10 +28,10 @@ it('selects a tag that it creates', async () => {
   expect(await screen.findByRole('checkbox', { name: '# buyer' })).toBeChecked();
 });
 
-it('selects the existing tag when its name is typed in another case', async () => {
+it.each([' LISBON ', '#Lisbon', '# Lisbon'])('selects the existing tag for "%s"', async (name) => {
   await renderWithProviders(<TagForm />, { data: { tags: [{ id: 'lisbon', name: 'Lisbon' }] } });
 
-  await addTag(' LISBON ');
+  await addTag(name);
 
   expect(await screen.findByRole('checkbox', { checked: true })).toHaveTextContent('# Lisbon');
 });

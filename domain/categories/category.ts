@@ -62,3 +62,8 @@ export function pickGroupColor(groups: readonly { color: string }[]): string {
 export function formatCategoryName({ kind, name }: Category): string {
   return kind === 'tag' ? formatTagName(name) : name;
 }
+
+/** Removes a "#" typed before a tag's name, since `formatCategoryName` adds one. */
+export function parseCategoryName(kind: CategoryKind, text: string): string {
+  return kind === 'tag' ? text.replace(/^#\s*(?=\S)/, '') : text;
+}

@@ -14,7 +14,7 @@ import { useThumbnailPositions } from './useThumbnailPositions';
 
 export function InsightsScreen(): ReactNode {
   const analysis = useNetworkAnalysis();
-  const positions = useThumbnailPositions(analysis.graph);
+  const positions = useThumbnailPositions(analysis);
 
   return (
     <Screen>

@@ -25,7 +25,7 @@ type Props = { kind: ReportKind };
 export function ReportScreen({ kind }: Props): ReactNode {
   const { showPersonSetOnMap } = useMapNavigation();
   const analysis = useNetworkAnalysis();
-  const positions = useThumbnailPositions(analysis.graph);
+  const positions = useThumbnailPositions(analysis);
   const report = REPORT_FACTORIES[kind](analysis);
   const { title, description, emptyMessage, itemCount } = report;
 

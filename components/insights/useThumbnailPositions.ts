@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 
-import type { Graph } from '../../domain/graph/buildGraph';
+import type { NetworkAnalysis } from '../../domain/insights/analyzeNetwork';
 import { placeNewPeople } from '../../domain/layout/placeNewPeople';
 import { runLayoutTask } from '../../domain/layout/runLayoutTask';
 import type { Positions } from '../../domain/types';
@@ -11,20 +11,25 @@ import { useListPositionsQuery } from '../../store/positionApi';
  * Returns the saved positions, plus those that the map would give the people who have none. It
  * saves nothing: the map places people when it is next shown, so that later links count.
  */
-export function useThumbnailPositions(graph: Graph): Positions {
+export function useThumbnailPositions({ graph, clusters }: NetworkAnalysis): Positions {
   const isFocused = useIsScreenFocused();
   // A skipped query keeps returning its last data.
   const { data: savedPositions } = useListPositionsQuery(undefined, { skip: !isFocused });
   const [provisionalPositions, setProvisionalPositions] = useState<Positions | null>(null);
 
   useEffect(() => {
-    if (!savedPositions || graph.nodes.every(({ id }) => id in savedPositions)) return undefined;
+    if (!isFocused || !savedPositions) return undefined;
+    const areClustersPlaced = clusters.every(({ nodeIndexes }) =>
+      nodeIndexes.every((nodeIndex) => graph.nodes[nodeIndex].id in savedPositions),
+    );
+    if (areClustersPlaced) return undefined;
+
     const controller = new AbortController();
     runLayoutTask(placeNewPeople(graph, savedPositions), { signal: controller.signal }).then(
       (positions) => positions && setProvisionalPositions(positions),
     );
     return () => controller.abort();
-  }, [graph, savedPositions]);
+  }, [isFocused, graph, clusters, savedPositions]);
 
   return useMemo(
     () => ({ ...provisionalPositions, ...savedPositions }),

@@ -49,6 +49,14 @@ describe('clusters', () => {
 
     expect(analyzeGraph(people, 'ac bc cd').clusters[0].name).toBe('Around c');
   });
+
+  it('gives the name of a group only to its largest cluster', () => {
+    const people = [...'abcdefg'].map((id) => buildMember(id, 'work'));
+
+    const { clusters } = analyzeGraph(people, 'ab bc de ef fg');
+
+    expect(clusters.map(({ name }) => name)).toEqual(['Work', 'Around b']);
+  });
 });
 
 describe('degree', () => {

@@ -5,27 +5,37 @@ export type Cluster = { name: string; nodeIndexes: readonly number[]; edgeCount:
 
 const MIN_CLUSTER_SIZE = 3;
 
-/** Returns the components of at least `MIN_CLUSTER_SIZE` nodes, the largest first. */
+/**
+ * Returns the components of at least `MIN_CLUSTER_SIZE` nodes, the largest first. A group names
+ * only its largest cluster, so that two clusters of one group can be told apart.
+ */
 export function findClusters(
   graph: Graph,
   components: readonly (readonly number[])[],
   groups: readonly Group[],
 ): Cluster[] {
   const { nodes, adjacency } = graph;
+  const unusedGroups = new Set(groups);
+
+  function assignName(nodeIndexes: readonly number[]): string {
+    const members = nodeIndexes.map((index) => nodes[index]);
+    const group = findMajorityGroup(members, groups);
+    if (group !== undefined && unusedGroups.has(group)) {
+      unusedGroups.delete(group);
+      return group.name;
+    }
+    const maxDegreeIndex = nodeIndexes.reduce((maxIndex, index) =>
+      adjacency[index].length > adjacency[maxIndex].length ? index : maxIndex,
+    );
+    return `Around ${nodes[maxDegreeIndex].name}`;
+  }
+
   return components
     .filter((component) => component.length >= MIN_CLUSTER_SIZE)
     .sort((first, second) => second.length - first.length)
     .map((nodeIndexes) => {
-      const members = nodeIndexes.map((index) => nodes[index]);
-      const hubIndex = nodeIndexes.reduce((best, index) =>
-        adjacency[index].length > adjacency[best].length ? index : best,
-      );
       const degreeSum = nodeIndexes.reduce((sum, index) => sum + adjacency[index].length, 0);
-      return {
-        name: findMajorityGroup(members, groups)?.name ?? `Around ${nodes[hubIndex].name}`,
-        nodeIndexes,
-        edgeCount: degreeSum / 2,
-      };
+      return { name: assignName(nodeIndexes), nodeIndexes, edgeCount: degreeSum / 2 };
     });
 }
 

@@ -21,20 +21,20 @@ export function findDisconnectedGroups(
     groupIds.forEach((groupId) => memberIndexesByGroupId.get(groupId)?.push(index)),
   );
 
-  function hasNeighbor(indexes: number[], matches: (groupIds: string[]) => boolean): boolean {
+  function hasNeighbor(indexes: number[], predicate: (groupIds: string[]) => boolean): boolean {
     return indexes.some((index) =>
-      adjacency[index].some((other) => matches(nodes[other].groupIds)),
+      adjacency[index].some((other) => predicate(nodes[other].groupIds)),
     );
   }
 
   return groups
     .flatMap((group) => {
       const memberIndexes = memberIndexesByGroupId.get(group.id) ?? [];
-      const reachesOtherGroup = hasNeighbor(
+      const hasNeighborInOtherGroup = hasNeighbor(
         memberIndexes,
         (groupIds) => groupIds.length > 0 && !groupIds.includes(group.id),
       );
-      if (memberIndexes.length === 0 || reachesOtherGroup) return [];
+      if (memberIndexes.length === 0 || hasNeighborInOtherGroup) return [];
       return {
         group,
         members: memberIndexes.map((index) => nodes[index]),

@@ -14,13 +14,13 @@ export function createDisconnectedGroupReport({
     itemCount: disconnectedGroups.length,
     renderRow(index, { onPress }) {
       const { group, members, hasUngroupedNeighbor } = disconnectedGroups[index];
-      const reach = hasUngroupedNeighbor
+      const linkDescription = hasUngroupedNeighbor
         ? 'linked only to people in no group'
         : 'no link to anyone outside';
       return (
         <Row
           title={group.name}
-          subtitle={`${formatPersonCount(members.length)}, ${reach}`}
+          subtitle={`${formatPersonCount(members.length)}, ${linkDescription}`}
           numberOfLines={2}
           leading={<ColorSwatch color={group.color} size={18} />}
           onPress={onPress}

@@ -32,7 +32,7 @@ function LatestExcerpt({ personId, numberOfLines = 6 }: Props): ReactNode {
     return (
       <Touchable onPress={query.refetch}>
         <Section title={TITLE}>
-          <Notice message="This couldn’t be loaded." actionLabel="Try again" />
+          <MessageWithAction message="This couldn’t be loaded." actionLabel="Try again" />
         </Section>
       </Touchable>
     );
@@ -51,7 +51,7 @@ function LatestExcerpt({ personId, numberOfLines = 6 }: Props): ReactNode {
     <Touchable accessibilityHint="Opens the journal entry" onPress={() => openEntry(excerpt.date)}>
       <Section title={TITLE} hint={formatShortDate(excerpt.date, today)}>
         {excerpt.text === null ? (
-          <Notice
+          <MessageWithAction
             message={describeEmptyExcerpt(excerpt.otherAttendeeCount)}
             actionLabel="Open the entry"
           />
@@ -68,7 +68,13 @@ function describeEmptyExcerpt(otherAttendeeCount: number): string {
   return `You met along with ${formatCount(otherAttendeeCount, 'other')}, and there’s no note of their own.`;
 }
 
-function Notice({ message, actionLabel }: { message: string; actionLabel: string }): ReactNode {
+function MessageWithAction({
+  message,
+  actionLabel,
+}: {
+  message: string;
+  actionLabel: string;
+}): ReactNode {
   return (
     <AppText color={colors.textSecondary}>
       {message} <AppText color={colors.accent}>{actionLabel}</AppText>

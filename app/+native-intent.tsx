@@ -1,0 +1,1 @@
+export { resolveLinkPath as redirectSystemPath } from '../services/device/resolveLinkPath';

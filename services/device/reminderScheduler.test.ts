@@ -10,6 +10,7 @@ jest.mock('expo-notifications', () => ({
   cancelScheduledNotificationAsync: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   getLastNotificationResponse: jest.fn(),
+  getNotificationChannelAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
@@ -60,6 +61,17 @@ it.each([
   },
 );
 
+it('reschedules an identical reminder in another time zone', async () => {
+  const getTimezoneOffset = jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(0);
+  await reminderScheduler.schedule('09:00', 1);
+
+  getTimezoneOffset.mockReturnValue(300);
+  await reminderScheduler.schedule('09:00', 1);
+  getTimezoneOffset.mockRestore();
+
+  expect(notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(2);
+});
+
 it('retries an identical reminder after a failure', async () => {
   notifications.scheduleNotificationAsync.mockRejectedValueOnce(new Error('Scheduling failed'));
 
@@ -96,6 +108,19 @@ it.each([
 
   expect(await reminderScheduler.getPermission()).toBe(expectedPermission);
 });
+
+it.each(['getPermission', 'requestPermission'] as const)(
+  '%s reports a blocked Android channel as denied',
+  async (methodName) => {
+    notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
+    notifications.requestPermissionsAsync.mockResolvedValue({ granted: true });
+    notifications.getNotificationChannelAsync.mockResolvedValue({
+      importance: Notifications.AndroidImportance.NONE,
+    });
+
+    expect(await reminderScheduler[methodName]()).toBe('denied');
+  },
+);
 
 it('shows the notification while the app is open', async () => {
   expect(await foregroundHandler.handleNotification()).toMatchObject({

@@ -4,6 +4,7 @@ import {
   cancelScheduledNotificationAsync,
   clearLastNotificationResponse,
   getLastNotificationResponse,
+  getNotificationChannelAsync,
   getPermissionsAsync,
   requestPermissionsAsync,
   SchedulableTriggerInputTypes,
@@ -16,7 +17,6 @@ import { Linking, Platform } from 'react-native';
 import { createTaskQueue } from '../../db/taskQueue';
 import { formatReminderText } from '../../domain/reminder';
 import { parseTimeOfDay } from '../../domain/timeOfDay';
-import type { TimeOfDay } from '../../domain/types';
 import { runExternalActivity } from '../externalActivity';
 import type { ReminderScheduler } from '../reminderScheduler';
 
@@ -25,7 +25,7 @@ const NOTIFICATION_ID = 'overdue-reminder';
 const CHANNEL_ID = 'reminders';
 
 const enqueueTask = createTaskQueue();
-let scheduledReminder: { time: TimeOfDay; count: number } | null = null;
+let scheduledReminderKey: string | null = null;
 
 // Shows the reminder while the app is open. Android shows no banner without shouldPlaySound.
 setNotificationHandler({
@@ -45,11 +45,18 @@ async function createChannel(): Promise<void> {
   });
 }
 
+/** Android lets the user block the channel while the app's permission stays granted. */
+async function getChannelPermission(): Promise<'granted' | 'denied'> {
+  if (Platform.OS !== 'android') return 'granted';
+  const channel = await getNotificationChannelAsync(CHANNEL_ID);
+  return channel?.importance === AndroidImportance.NONE ? 'denied' : 'granted';
+}
+
 export const reminderScheduler: ReminderScheduler = {
   async getPermission() {
     // Android 13 and later report the status "denied" even before the first request.
     const { granted, canAskAgain } = await getPermissionsAsync();
-    if (granted) return 'granted';
+    if (granted) return getChannelPermission();
     return canAskAgain ? 'undetermined' : 'denied';
   },
 
@@ -58,15 +65,17 @@ export const reminderScheduler: ReminderScheduler = {
     const { granted } = await runExternalActivity(() =>
       requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } }),
     );
-    return granted ? 'granted' : 'denied';
+    return granted ? getChannelPermission() : 'denied';
   },
 
   openSystemSettings: () => Linking.openSettings(),
 
   schedule: (time, count) =>
     enqueueTask(async () => {
+      // An Android alarm is an absolute instant, so it does not follow a change of time zone.
+      const reminderKey = `${time} ${count} ${new Date().getTimezoneOffset()}`;
       // Android's alarms are inexact. Rescheduling a delayed one would move it to the next day.
-      if (scheduledReminder?.time === time && scheduledReminder.count === count) return;
+      if (reminderKey === scheduledReminderKey) return;
       await createChannel();
       await scheduleNotificationAsync({
         identifier: NOTIFICATION_ID,
@@ -77,13 +86,13 @@ export const reminderScheduler: ReminderScheduler = {
           ...parseTimeOfDay(time),
         },
       });
-      scheduledReminder = { time, count };
+      scheduledReminderKey = reminderKey;
     }),
 
   cancel: () =>
     enqueueTask(async () => {
       await cancelScheduledNotificationAsync(NOTIFICATION_ID);
-      scheduledReminder = null;
+      scheduledReminderKey = null;
     }),
 
   subscribeToTaps(onTap) {

@@ -2,9 +2,9 @@
 
 export const textByUri = new Map<string, string>();
 
-export const Paths = { cache: 'file:///cache' };
+export const Paths = { cache: 'file:///cache', document: { parentDirectory: 'file:///container' } };
 
-export class File {
+class FileSystemEntry {
   uri: string;
 
   constructor(...segments: string[]) {
@@ -14,7 +14,9 @@ export class File {
   get name() {
     return this.uri.slice(this.uri.lastIndexOf('/') + 1);
   }
+}
 
+export class File extends FileSystemEntry {
   get exists() {
     return textByUri.has(this.uri);
   }
@@ -55,16 +57,17 @@ export class File {
   }
 }
 
-export class Directory {
+export class Directory extends FileSystemEntry {
   static pickDirectoryAsync = jest.fn();
-  uri: string;
-
-  constructor(...segments: string[]) {
-    this.uri = segments.join('/');
-  }
 
   get exists() {
     return this.listUris().length > 0;
+  }
+
+  list() {
+    const names = this.listUris().map((uri) => uri.slice(this.uri.length + 1).split('/')[0]);
+    const uris = [...new Set(names)].map((name) => `${this.uri}/${name}`);
+    return uris.map((uri) => (textByUri.has(uri) ? new File(uri) : new Directory(uri)));
   }
 
   createFile(name: string) {

@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { textByUri } from '../../test/fakeFileSystem';
 import { isExternalActivityRunning } from '../externalActivity';
@@ -138,5 +139,15 @@ describe('deleteCachedFiles', () => {
     await backupFileService.deleteCachedFiles();
 
     expect([...textByUri.keys()]).toEqual(['file:///cache/font.ttf']);
+  });
+
+  it('deletes the copy that iOS makes of a picked file', async () => {
+    jest.replaceProperty(Platform, 'OS', 'ios');
+    textByUri.set('file:///container/tmp/app.kithmap-Inbox/backup.json', '{}');
+    textByUri.set('file:///container/tmp/other.tmp', '');
+
+    await backupFileService.deleteCachedFiles();
+
+    expect([...textByUri.keys()]).toEqual(['file:///container/tmp/other.tmp']);
   });
 });

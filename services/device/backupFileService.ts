@@ -60,11 +60,20 @@ async function pickFile(): Promise<PickedFile | null> {
   return { byteCount: file.size, readText: () => file.text(), deleteCopy: () => file.delete() };
 }
 
+/** iOS first copies a picked file to `tmp/<bundle id>-Inbox`, and the picker leaves that copy. */
+function deleteIosInbox(): void {
+  const temporaryDirectory = new Directory(Paths.document.parentDirectory, 'tmp');
+  for (const entry of temporaryDirectory.list()) {
+    if (entry.name.endsWith('-Inbox')) entry.delete();
+  }
+}
+
 async function deleteCachedFiles(): Promise<void> {
   for (const directoryName of [EXPORT_DIRECTORY_NAME, PICKER_DIRECTORY_NAME]) {
     const directory = new Directory(Paths.cache, directoryName);
     if (directory.exists) directory.delete();
   }
+  if (Platform.OS === 'ios') deleteIosInbox();
 }
 
 export const backupFileService: BackupFileService = {

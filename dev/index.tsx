@@ -31,7 +31,7 @@ window.kithmapFakes = fakes;
 const databaseService = createBrowserDatabaseService(resolved.name, scenario);
 const services: Services = {
   ...fakes,
-  backupFileService: browserBackupFileService,
+  backupFileService: { ...browserBackupFileService, ...scenario.backupFileOverrides },
   databaseService: scenario.wrapDatabaseService?.(databaseService) ?? databaseService,
 };
 

@@ -1,5 +1,6 @@
 import type { DeviceValues } from '../../domain/deviceValues';
 import type { LocalDate, Snapshot } from '../../domain/types';
+import type { BackupFileService } from '../../services/backupFileService';
 import type { DatabaseService } from '../../services/databaseService';
 import type { FakeServices } from '../fakes/fakeServices';
 
@@ -11,5 +12,6 @@ export type Scenario = {
   deviceValues?: DeviceValues;
   /** Runs at every launch, before the app renders. */
   configureFakes?(fakes: FakeServices): void;
+  backupFileOverrides?: Partial<BackupFileService>;
   wrapDatabaseService?(databaseService: DatabaseService): DatabaseService;
 };

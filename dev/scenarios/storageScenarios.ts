@@ -4,6 +4,7 @@ import { SCHEMA_VERSION } from '../../constants/limits';
 import { EXPORT_STATUS, type ExportStatus } from '../../domain/backup/exportStatus';
 import type { DatabaseService } from '../../services/databaseService';
 import { createSampleSnapshot } from '../datasets/createSampleSnapshot';
+import type { FakeServices } from '../fakes/fakeServices';
 import { interceptStatements } from '../fakes/interceptStatements';
 import type { Scenario } from './scenario';
 
@@ -56,6 +57,26 @@ function simulateNewerVersion(service: DatabaseService): DatabaseService {
   };
 }
 
+/** Never completes the statement that inserts a backup's entries. */
+function simulateStalledRestore(service: DatabaseService): DatabaseService {
+  return {
+    ...service,
+    openConnection: async () =>
+      interceptStatements(await service.openConnection(), (source) =>
+        source.startsWith('INSERT INTO entries') ? new Promise(() => undefined) : undefined,
+      ),
+  };
+}
+
+/** Throws in an effect of the first mount, so reopening succeeds. */
+function simulateCrash({ quickActionService }: FakeServices): void {
+  const { registerActions } = quickActionService;
+  quickActionService.registerActions = () => {
+    quickActionService.registerActions = registerActions;
+    throw new Error('Simulated failure in registerActions');
+  };
+}
+
 const OVERDUE_EXPORT_STATUS: ExportStatus = {
   lastExportedAt: subDays(new Date(), 45).toISOString(),
   firstUnexportedChangeAt: subDays(new Date(), 42).toISOString(),
@@ -66,6 +87,15 @@ export const storageScenarios: Record<string, Scenario> = {
   'cannot-open': { createSnapshot: createSampleSnapshot, wrapDatabaseService: simulateOpenFailure },
   corrupt: { wrapDatabaseService: simulateCorruption },
   'newer-version': { wrapDatabaseService: simulateNewerVersion },
+  crash: { createSnapshot: createSampleSnapshot, configureFakes: simulateCrash },
+  'restore-stalled': {
+    createSnapshot: createSampleSnapshot,
+    wrapDatabaseService: simulateStalledRestore,
+  },
+  'export-failure': {
+    createSnapshot: createSampleSnapshot,
+    backupFileOverrides: { saveFileToDirectory: () => Promise.reject(new Error('ENOSPC')) },
+  },
   'export-overdue': {
     createSnapshot: createSampleSnapshot,
     deviceValues: { [EXPORT_STATUS.key]: OVERDUE_EXPORT_STATUS },

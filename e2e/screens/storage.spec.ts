@@ -22,6 +22,32 @@ testScreen('backup-export-confirmation', async (page) => {
   await expectHeading(page, 'Did you save it?');
 });
 
+testScreen('backup-export-destination', async (page) => {
+  await launchApp(page, { scenario: 'export-failure', path: '/settings' });
+  await tapButton(page, /^Export backup/);
+  await expectHeading(page, 'Export backup');
+});
+
+testScreen('backup-export-failed', async (page) => {
+  await launchApp(page, { scenario: 'export-failure', path: '/settings' });
+  await tapButton(page, /^Export backup/);
+  await tapButton(page, /^Save to a folder/);
+  await expectHeading(page, 'Your backup couldn’t be exported');
+});
+
+testScreen('backup-restore-new-phone', async (page) => {
+  await launchApp(page, { scenario: 'empty' });
+  await pickBackup(page, buildBackupText());
+  await expectHeading(page, 'Replace all data?');
+});
+
+testScreen('backup-restore-progress', async (page) => {
+  await launchApp(page, { scenario: 'restore-stalled', path: '/settings' });
+  await pickBackup(page, buildBackupText());
+  await tapButton(page, 'Replace all data');
+  await expectHeading(page, 'Restoring your backup');
+});
+
 testScreen('backup-restore-confirmation', async (page) => {
   await launchApp(page, { path: '/settings' });
   await pickBackup(page, buildBackupText());
@@ -69,4 +95,13 @@ testScreen('database-corrupt-restore', async (page) => {
   await tapButton(page, 'Try again');
   await pickBackup(page, buildBackupText());
   await expectHeading(page, 'Replace all data?');
+});
+
+testScreen('crash', async (page) => {
+  // React logs each error that a boundary catches.
+  await page.addInitScript(() => {
+    console.error = () => undefined;
+  });
+  await launchApp(page, { scenario: 'crash' });
+  await expectHeading(page, 'Something went wrong');
 });

@@ -1,5 +1,6 @@
 import type { DeviceValues } from '../domain/deviceValues';
 import type { Database } from './database';
+import type { SqlExecutor } from './sqlExecutor';
 
 export function getDeviceValues(database: Database): Promise<DeviceValues> {
   return database.enqueueRead((sql) =>
@@ -19,7 +20,11 @@ export async function setDeviceValue(
     );
     return;
   }
-  await database.enqueueTransaction((sql) =>
-    sql.runStatement('REPLACE INTO deviceValues VALUES (?, ?)', [key, JSON.stringify(value)]),
-  );
+  await database.enqueueTransaction((sql) => writeDeviceValues(sql, { [key]: value }));
+}
+
+export async function writeDeviceValues(sql: SqlExecutor, values: DeviceValues): Promise<void> {
+  for (const [key, value] of Object.entries(values)) {
+    await sql.runStatement('REPLACE INTO deviceValues VALUES (?, ?)', [key, JSON.stringify(value)]);
+  }
 }

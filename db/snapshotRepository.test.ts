@@ -57,17 +57,29 @@ describe('restoreSnapshot', () => {
     const people = Array.from({ length: 2500 }, (_, index) => buildPerson({ id: `p${index}` }));
     const onProgress = jest.fn();
 
-    await restoreSnapshot(await createTestDatabase(), buildSnapshot({ people }), onProgress);
+    await restoreSnapshot(await createTestDatabase(), buildSnapshot({ people }), { onProgress });
 
     expect(onProgress.mock.calls).toEqual([[0.4], [0.8], [1]]);
+  });
+
+  it('counts the deleted rows as progress', async () => {
+    const people = ['ana', 'ben', 'eli'].map((id) => buildPerson({ id }));
+    const snapshot = buildSnapshot({ people: [buildPerson()] });
+    const onProgress = jest.fn();
+
+    await restoreSnapshot(await createTestDatabase({ people }), snapshot, { onProgress });
+
+    expect(onProgress.mock.calls).toEqual([[0.75], [1]]);
   });
 
   it('discards a position that is saved while it runs', async () => {
     const database = await createTestDatabase({ people: [buildPerson({ id: 'sam' })] });
     let positionWrite: Promise<unknown> | undefined;
 
-    const restoredDatabase = await restoreSnapshot(database, buildFullSnapshot(), () => {
-      positionWrite ??= savePositions(database, { sam: { x: 500, y: 500 } });
+    const restoredDatabase = await restoreSnapshot(database, buildFullSnapshot(), {
+      onProgress() {
+        positionWrite ??= savePositions(database, { sam: { x: 500, y: 500 } });
+      },
     });
 
     await expect(positionWrite).rejects.toThrow(StaleWriteError);

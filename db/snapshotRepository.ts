@@ -1,11 +1,21 @@
 import type { RowCounts } from '../domain/backup/rowCounts';
-import { APP_LOCK_ENABLED } from '../domain/deviceValues';
+import { APP_LOCK_ENABLED, type DeviceValues } from '../domain/deviceValues';
 import type { Snapshot, TableName, TableRows } from '../domain/types';
 import type { Database } from './database';
+import { writeDeviceValues } from './deviceValueRepository';
 import { insertRows } from './rowWriter';
 import { readSettings, writeSettings } from './settingsRepository';
 import type { SqlExecutor } from './sqlExecutor';
 import { TABLE_NAMES, TABLES } from './tables';
+
+/** `progress` is the fraction of rows deleted and inserted so far, from 0 to 1. */
+export type ProgressListener = (progress: number) => void;
+
+type RestoreOptions = {
+  /** Stored in the same transaction as the snapshot. */
+  deviceValues?: DeviceValues;
+  onProgress?: ProgressListener;
+};
 
 /** Reads rows, not JSON: SQLite 3.50 prints only 15 digits of a double. */
 function readTable<Table extends TableName>(
@@ -47,29 +57,39 @@ export function getRowCounts(database: Database): Promise<RowCounts> {
   );
 }
 
+async function countAllRows(sql: SqlExecutor): Promise<number> {
+  const subqueries = TABLE_NAMES.map((table) => `(SELECT count(*) FROM ${table})`);
+  const [{ rowCount }] = await sql.getRows<{ rowCount: number }>(
+    `SELECT ${subqueries.join(' + ')} AS rowCount`,
+  );
+  return rowCount;
+}
+
 /**
- * Replaces all data in one transaction and returns the `Database` that accepts later writes. Device
- * values describe the replaced data, so only the app lock is kept. `progress` runs from 0 to 1.
+ * Replaces all data in one transaction and returns the `Database` that accepts later writes. The
+ * stored device values describe the replaced data, so only the app lock is kept.
  */
 export function restoreSnapshot(
   database: Database,
   snapshot: Snapshot,
-  onProgress?: (progress: number) => void,
+  { deviceValues = {}, onProgress }: RestoreOptions = {},
 ): Promise<Database> {
-  const totalRowCount = TABLE_NAMES.reduce((sum, table) => sum + snapshot[table].length, 0);
-  let insertedRowCount = 0;
-
-  function handleBatchInserted(rowCount: number): void {
-    insertedRowCount += rowCount;
-    onProgress?.(insertedRowCount / totalRowCount);
-  }
-
   return database.enqueueReplacement(async (sql) => {
-    await sql.runStatement('DELETE FROM deviceValues WHERE key <> ?', [APP_LOCK_ENABLED.key]);
-    for (const table of TABLE_NAMES.toReversed()) await sql.runStatement(`DELETE FROM ${table}`);
-    for (const table of TABLE_NAMES) {
-      await insertRows(sql, table, snapshot[table], handleBatchInserted);
+    const newRowCount = TABLE_NAMES.reduce((sum, table) => sum + snapshot[table].length, 0);
+    const totalRowCount = (await countAllRows(sql)) + newRowCount;
+    let processedRowCount = 0;
+
+    function reportProgress(rowCount: number): void {
+      processedRowCount += rowCount;
+      if (rowCount > 0) onProgress?.(processedRowCount / totalRowCount);
     }
+
+    await sql.runStatement('DELETE FROM deviceValues WHERE key <> ?', [APP_LOCK_ENABLED.key]);
+    for (const table of TABLE_NAMES.toReversed()) {
+      reportProgress(await sql.runStatement(`DELETE FROM ${table}`));
+    }
+    for (const table of TABLE_NAMES) await insertRows(sql, table, snapshot[table], reportProgress);
     await writeSettings(sql, snapshot.settings);
+    await writeDeviceValues(sql, deviceValues);
   });
 }

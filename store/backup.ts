@@ -1,34 +1,57 @@
 import type { Database } from '../db/database';
-import { getRowCounts, getSnapshot, restoreSnapshot } from '../db/snapshotRepository';
-import { EXPORT_STATUS } from '../domain/backup/exportStatus';
+import {
+  getRowCounts,
+  getSnapshot,
+  restoreSnapshot,
+  type ProgressListener,
+} from '../db/snapshotRepository';
+import { createExportedStatus, EXPORT_STATUS } from '../domain/backup/exportStatus';
+import type { Backup } from '../domain/backup/parseBackup';
 import type { RowCounts } from '../domain/backup/rowCounts';
 import { serializeBackup, type BackupFile } from '../domain/backup/serializeBackup';
-import type { Snapshot } from '../domain/types';
 import { saveDeviceValue, selectDeviceValue } from './deviceValues';
 import type { AppThunk } from './rootReducer';
 
-// These are thunks, not endpoints, so that the cache never holds a copy of all the data.
+/**
+ * Runs `operation` outside the cache, which must never hold a copy of all the data. Like an
+ * endpoint, it dispatches its error, so that `loadStore` detects a damaged file.
+ */
+function createUncachedThunk<Result>(
+  operation: (database: Database) => Promise<Result>,
+): AppThunk<Promise<Result>> {
+  return async (dispatch, _getState, { database }) => {
+    try {
+      return await operation(database);
+    } catch (error) {
+      dispatch({ type: 'backup/rejected', payload: error });
+      throw error;
+    }
+  };
+}
 
 export function createBackupFile(): AppThunk<Promise<BackupFile>> {
-  return async (_dispatch, _getState, { database }) =>
-    serializeBackup(await getSnapshot(database), new Date());
+  return createUncachedThunk(async (database) =>
+    serializeBackup(await getSnapshot(database), new Date()),
+  );
 }
 
 export function countCurrentRows(): AppThunk<Promise<RowCounts>> {
-  return (_dispatch, _getState, { database }) => getRowCounts(database);
+  return createUncachedThunk(getRowCounts);
 }
 
 /** Resolves to the `Database` for the next store. This store rejects every later write. */
 export function replaceAllData(
-  snapshot: Snapshot,
-  onProgress: (progress: number) => void,
+  { snapshot, exportedAt }: Backup,
+  onProgress: ProgressListener,
 ): AppThunk<Promise<Database>> {
-  return (_dispatch, _getState, { database }) => restoreSnapshot(database, snapshot, onProgress);
+  const deviceValues = { [EXPORT_STATUS.key]: createExportedStatus(exportedAt) };
+  return createUncachedThunk((database) =>
+    restoreSnapshot(database, snapshot, { deviceValues, onProgress }),
+  );
 }
 
 export function recordExport(): AppThunk<Promise<Error | null>> {
-  const lastExportedAt = new Date().toISOString();
-  return saveDeviceValue(EXPORT_STATUS, { lastExportedAt, firstUnexportedChangeAt: null });
+  return saveDeviceValue(EXPORT_STATUS, createExportedStatus(new Date().toISOString()));
 }
 
 export function recordUnexportedChange(): AppThunk {

@@ -1,9 +1,17 @@
+import { setDeviceValue } from '../db/deviceValueRepository';
 import { CorruptDatabaseError, UnsupportedVersionError } from '../db/errors';
+import { initializeDatabase } from '../db/initializeDatabase';
 import { getSnapshot } from '../db/snapshotRepository';
+import { openNodeConnection } from '../dev/node/openNodeConnection';
+import { parseBackup } from '../domain/backup/parseBackup';
+import { APP_LOCK_ENABLED } from '../domain/deviceValues';
+import { buildBackupText } from '../test/buildBackupText';
 import { buildFullSnapshot } from '../test/buildFullSnapshot';
 import { setUpTemporaryDatabaseFile } from '../test/temporaryDatabaseFile';
 import { api, createQueryFn } from './api';
+import { createBackupFile } from './backup';
 import { createDatabaseController, type DatabaseState } from './databaseController';
+import { selectDeviceValue } from './deviceValues';
 
 const file = setUpTemporaryDatabaseFile();
 
@@ -17,11 +25,24 @@ async function launchController() {
   const states: DatabaseState[] = [];
   const openConnection = jest.fn(async () => file.openConnection());
   const controller = createDatabaseController(
-    { openConnection, replaceDamagedDatabase: jest.fn() },
+    {
+      openConnection,
+      async replaceDamagedDatabase(populate) {
+        const newConnection = openNodeConnection();
+        await populate(newConnection);
+        openConnection.mockResolvedValue(newConnection);
+      },
+    },
     (state) => states.push(state),
   );
   await controller.openDatabase();
   return { controller, states, firstConnection: await openConnection.mock.results[0].value };
+}
+
+function getOpenStore(states: DatabaseState[]) {
+  const state = states[states.length - 1];
+  if (state.status !== 'open') throw new Error(`The last status is ${state.status}`);
+  return state.store;
 }
 
 it('reports a newer schemaVersion', async () => {
@@ -68,9 +89,7 @@ describe('damage to a table that the launch does not read', () => {
 
   async function launchAndReadEveryTable() {
     const { controller, states } = await launchController();
-    const [state] = states;
-    if (state.status !== 'open') throw new Error(`The launch ended with status ${state.status}`);
-    await state.store.dispatch(testApi.endpoints.readEveryTable.initiate());
+    await getOpenStore(states).dispatch(testApi.endpoints.readEveryTable.initiate());
     await jest.runOnlyPendingTimersAsync();
     return { controller, states };
   }
@@ -84,6 +103,15 @@ describe('damage to a table that the launch does not read', () => {
     });
   });
 
+  it('is reported by an export', async () => {
+    const { states } = await launchController();
+
+    await Promise.allSettled([getOpenStore(states).dispatch(createBackupFile())]);
+    await jest.runOnlyPendingTimersAsync();
+
+    expect(states.at(-1)).toMatchObject({ error: expect.any(CorruptDatabaseError) });
+  });
+
   it('is confirmed by a retry', async () => {
     const { controller, states } = await launchAndReadEveryTable();
 
@@ -92,3 +120,25 @@ describe('damage to a table that the launch does not read', () => {
     expect(states.at(-1)).toMatchObject({ isCorruptionConfirmed: true });
   });
 });
+
+it.each([
+  { damagedTable: 'people', wasLocked: true, expectedIsLocked: true },
+  { damagedTable: 'people', wasLocked: false, expectedIsLocked: false },
+  { damagedTable: 'deviceValues', wasLocked: false, expectedIsLocked: true },
+])(
+  'maps the app lock from $wasLocked to $expectedIsLocked in a restore over damaged $damagedTable',
+  async ({ damagedTable, wasLocked, expectedIsLocked }) => {
+    const database = await initializeDatabase(file.openConnection(), () => 'id');
+    await setDeviceValue(database, APP_LOCK_ENABLED.key, wasLocked);
+    await database.close();
+    await file.corruptTable(damagedTable);
+    const { controller, states } = await launchController();
+    await controller.retryOpening();
+
+    await controller.replaceDamagedData(parseBackup(buildBackupText()), jest.fn());
+
+    expect(selectDeviceValue(getOpenStore(states).getState(), APP_LOCK_ENABLED)).toBe(
+      expectedIsLocked,
+    );
+  },
+);

@@ -1,7 +1,6 @@
 import {
   configureStore,
   createListenerMiddleware,
-  isRejectedWithValue,
   type PayloadAction,
   type Store,
   type ThunkDispatch,
@@ -23,7 +22,7 @@ export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 /**
  * Creates a store over `database` and loads the queries that most screens share. They stay
  * subscribed for the store's lifetime, so the selectors in selectors.ts always have data.
- * `onCorruption` is called once if a later query or mutation finds the file damaged.
+ * `onCorruption` is called once if a later operation finds the file damaged.
  */
 export async function loadStore(
   database: Database,
@@ -69,6 +68,6 @@ export async function loadStore(
   return store;
 }
 
-function isCorruptionAction(action: unknown): action is PayloadAction<CorruptDatabaseError> {
-  return isRejectedWithValue(action) && action.payload instanceof CorruptDatabaseError;
+function isCorruptionAction(action: UnknownAction): action is PayloadAction<CorruptDatabaseError> {
+  return action.payload instanceof CorruptDatabaseError;
 }

@@ -44,7 +44,7 @@ export function setUpTemporaryDatabaseFile() {
   }
 
   /** Overwrites the root page of `table`. */
-  async function corruptTable(table: TableName) {
+  async function corruptTable(table: TableName | 'deviceValues') {
     const connection = openConnection();
     const [{ start, end }] = await connection.getAllAsync<{ start: number; end: number }>(
       `SELECT (rootpage - 1) * page_size AS start, rootpage * page_size AS end

@@ -109,6 +109,30 @@ describe('the confirmation', () => {
   });
 });
 
+it('counts the restored backup as the last export', async () => {
+  jest.setSystemTime(new Date(2027, 0, 8, 12));
+  await pickFile(buildBackupText({ exportedAt: new Date(2027, 0, 5, 12) }));
+
+  await pressButton('Replace all data');
+
+  expect(screen.getByText('Last exported 3 days ago')).toBeOnTheScreen();
+});
+
+it.each([
+  { reminderOn: true, expectedCalls: ['requestPermission'] },
+  { reminderOn: false, expectedCalls: [] },
+])(
+  'makes the scheduler calls $expectedCalls for a backup with reminderOn $reminderOn',
+  async ({ reminderOn, expectedCalls }) => {
+    const settings = { reminderOn, reminderTime: '09:00', overdueDays: 30 };
+    const { fakes } = await pickFile(buildBackupText({ settings }));
+
+    await pressButton('Replace all data');
+
+    expect(fakes.reminderScheduler.calls).toEqual(expectedCalls);
+  },
+);
+
 it('shows progress until the transaction commits', async () => {
   const connection = openNodeConnection();
   await createTestDatabase({}, connection);

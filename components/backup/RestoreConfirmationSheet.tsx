@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { colors } from '../../constants/theme';
-import { countSnapshotRows } from '../../domain/backup/rowCounts';
+import { countSnapshotRows, hasRows, type RowCounts } from '../../domain/backup/rowCounts';
 import { toLocalDate } from '../../domain/dates';
 import { formatLongDate } from '../../domain/formatting';
 import { AppText } from '../ui/AppText';
@@ -23,10 +23,7 @@ export function RestoreConfirmationSheet({
   onCancel,
 }: Props): ReactNode {
   const backupDate = formatLongDate(toLocalDate(new Date(backup.exportedAt)));
-  const hasCurrentData = Object.values<number>(currentCounts ?? {}).some((count) => count > 0);
-  const consequence = currentCounts
-    ? 'It replaces everything on this phone.'
-    : 'It replaces your damaged map, whose file is kept on this phone.';
+  const hasCurrentData = currentCounts !== undefined && hasRows(currentCounts);
 
   return (
     <Sheet
@@ -43,7 +40,7 @@ export function RestoreConfirmationSheet({
       }
     >
       <AppText color={colors.textSecondary}>
-        This backup was made on {backupDate}. {consequence}
+        This backup was made on {backupDate}. {describeConsequence(currentCounts)}
       </AppText>
       <RowCountTable
         currentCounts={currentCounts}
@@ -51,4 +48,10 @@ export function RestoreConfirmationSheet({
       />
     </Sheet>
   );
+}
+
+function describeConsequence(currentCounts?: RowCounts): string {
+  if (!currentCounts) return 'It replaces your damaged map, whose file is kept on this phone.';
+  if (hasRows(currentCounts)) return 'It replaces everything on this phone.';
+  return 'It replaces your empty map. The app lock isn’t part of a backup, so check it in Settings.';
 }

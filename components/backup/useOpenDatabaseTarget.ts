@@ -9,7 +9,7 @@ export function useOpenDatabaseTarget(): RestoreTarget {
   const { switchDatabase } = useDatabaseContext();
   return {
     countRows: () => dispatch(countCurrentRows()),
-    replaceData: async (snapshot, onProgress) =>
-      switchDatabase(await dispatch(replaceAllData(snapshot, onProgress))),
+    replaceData: async (backup, onProgress) =>
+      switchDatabase(await dispatch(replaceAllData(backup, onProgress))),
   };
 }

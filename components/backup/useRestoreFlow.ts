@@ -1,17 +1,19 @@
 import { useState } from 'react';
 
+import type { ProgressListener } from '../../db/snapshotRepository';
 import type { Backup } from '../../domain/backup/parseBackup';
 import type { RowCounts } from '../../domain/backup/rowCounts';
-import type { Snapshot } from '../../domain/types';
 import { useServices } from '../../hooks/useServices';
 import { readBackup } from '../../services/readBackup';
 import { useToast } from '../ui/ToastHost';
 
 /** The data that a restore replaces. */
 export type RestoreTarget = {
+  /** Resolves to whether the user may replace the data. Absent behind the app lock. */
+  authorizeRestore?(): Promise<boolean>;
   /** Absent if the data is too damaged to count. */
   countRows?(): Promise<RowCounts>;
-  replaceData(snapshot: Snapshot, onProgress: (progress: number) => void): Promise<void>;
+  replaceData(backup: Backup, onProgress: ProgressListener): Promise<void>;
 };
 
 export type PendingRestore = { backup: Backup; currentCounts?: RowCounts };
@@ -31,11 +33,12 @@ export type RestoreFlow = {
 
 /** Drives a restore. Render `RestoreDialogs` with the result. */
 export function useRestoreFlow(target: RestoreTarget): RestoreFlow {
-  const { backupFileService } = useServices();
+  const { backupFileService, reminderScheduler } = useServices();
   const { showToast } = useToast();
   const [state, setState] = useState<RestoreState>({ step: 'idle' });
 
   async function pickBackup(): Promise<void> {
+    if (target.authorizeRestore && !(await target.authorizeRestore())) return;
     const file = await backupFileService.pickFile();
     if (file === null) return;
     setState({ step: 'validating' });
@@ -49,9 +52,14 @@ export function useRestoreFlow(target: RestoreTarget): RestoreFlow {
   }
 
   async function confirmRestore(pendingRestore: PendingRestore): Promise<void> {
+    const { backup } = pendingRestore;
     handleProgress(0);
+    if (backup.snapshot.settings.reminderOn) {
+      // A new phone has no permission yet. Without it the reminder turns off, and Settings says why.
+      await reminderScheduler.requestPermission().catch(() => undefined);
+    }
     try {
-      await target.replaceData(pendingRestore.backup.snapshot, handleProgress);
+      await target.replaceData(backup, handleProgress);
       setState({ step: 'idle' });
       showToast('Backup restored');
     } catch (writeError) {

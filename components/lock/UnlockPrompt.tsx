@@ -4,7 +4,7 @@ import { BackHandler, StyleSheet } from 'react-native';
 import { shadows } from '../../constants/theme';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useServices } from '../../hooks/useServices';
-import type { AuthenticationResult } from '../../services/deviceAuthenticator';
+import { isAccessGranted, type AuthenticationResult } from '../../services/deviceAuthenticator';
 import { Button } from '../ui/Button';
 import { InlineError } from '../ui/InlineError';
 
@@ -19,8 +19,7 @@ export function UnlockPrompt({ onUnlock }: Props): ReactNode {
 
   function handleResult(result: AuthenticationResult): void {
     setHasFailed(result === 'failed');
-    // Only someone who knows the passcode can remove it, and no prompt can succeed afterwards.
-    if (result === 'authenticated' || result === 'noPasscode') onUnlock();
+    if (isAccessGranted(result)) onUnlock();
   }
 
   function requestUnlock(): Promise<void> {

@@ -1,6 +1,8 @@
 import { useState, type ReactNode } from 'react';
 
 import { CorruptDatabaseError, UnsupportedVersionError } from '../../db/errors';
+import { useServices } from '../../hooks/useServices';
+import { isAccessGranted } from '../../services/deviceAuthenticator';
 import type { DatabaseController } from '../../store/databaseController';
 import { RestoreTargetButton } from '../backup/RestoreTargetButton';
 import { Button } from '../ui/Button';
@@ -14,6 +16,7 @@ export function DatabaseErrorScreen({
   isCorruptionConfirmed,
   controller,
 }: Props): ReactNode {
+  const { deviceAuthenticator } = useServices();
   const [retryStatus, setRetryStatus] = useState<'idle' | 'pending' | 'failed'>('idle');
 
   async function handleRetry(): Promise<void> {
@@ -21,6 +24,11 @@ export function DatabaseErrorScreen({
     await controller.retryOpening();
     // A successful retry unmounts this screen.
     setRetryStatus('failed');
+  }
+
+  async function authorizeRestore(): Promise<boolean> {
+    if (!controller.isDamagedDataLocked()) return true;
+    return isAccessGranted(await deviceAuthenticator.authenticate('Restore a backup'));
   }
 
   return (
@@ -31,7 +39,7 @@ export function DatabaseErrorScreen({
       <Button label="Try again" isBusy={retryStatus === 'pending'} onPress={handleRetry} />
       {isCorruptionConfirmed && (
         <RestoreTargetButton
-          target={{ replaceData: controller.replaceDamagedData }}
+          target={{ authorizeRestore, replaceData: controller.replaceDamagedData }}
           isDisabled={retryStatus === 'pending'}
         />
       )}

@@ -32,6 +32,7 @@ async function renderGate(databaseService: DatabaseService) {
     </AppProviders>,
   );
   await act(() => jest.runOnlyPendingTimersAsync());
+  return fakes;
 }
 
 async function renderScenario(name: string) {
@@ -39,8 +40,8 @@ async function renderScenario(name: string) {
   await createTestDatabase({}, connection);
   const service = createFakeDatabaseService(connection);
   const replaceDamagedDatabase = jest.spyOn(service, 'replaceDamagedDatabase');
-  await renderGate(storageScenarios[name].wrapDatabaseService!(service));
-  return { replaceDamagedDatabase };
+  const fakes = await renderGate(storageScenarios[name].wrapDatabaseService!(service));
+  return { fakes, replaceDamagedDatabase };
 }
 
 it('deletes the cached exports of an earlier launch', async () => {
@@ -106,6 +107,16 @@ describe('a corrupt database', () => {
     await pressButton('Restore a backup');
 
     expect(replaceDamagedDatabase).not.toHaveBeenCalled();
+  });
+
+  it('cannot be replaced after a cancelled authentication', async () => {
+    const { fakes } = await renderScenario('corrupt');
+    fakes.deviceAuthenticator.queuedResults.push('cancelled');
+    await pressButton('Try again');
+
+    await pressButton('Restore a backup');
+
+    expect(screen.queryByText('Replace all data?')).toBeNull();
   });
 
   it('is replaced by a confirmed backup', async () => {

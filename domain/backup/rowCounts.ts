@@ -6,3 +6,7 @@ export type RowCounts = { people: number; connections: number; entries: number }
 export function countSnapshotRows({ people, connections, entries }: Snapshot): RowCounts {
   return { people: people.length, connections: connections.length, entries: entries.length };
 }
+
+export function hasRows(counts: RowCounts): boolean {
+  return Object.values(counts).some((count) => count > 0);
+}

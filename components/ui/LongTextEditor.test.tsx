@@ -1,4 +1,5 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { LongTextEditor } from './LongTextEditor';
 
@@ -21,17 +22,19 @@ it('keeps its defaultValue when initialText changes', () => {
   expect(screen.getByLabelText('Notes')).toHaveProp('defaultValue', 'First');
 });
 
-// The mocked safe-area frame is 640 points tall.
-it.each([
-  [24, 128],
-  [200, 200],
-  [50_000, 256],
-])('gives content of height %i a height of %i', (height, expectedHeight) => {
-  render(createEditor(''));
+it('keeps its defaultValue while text is typed', () => {
+  render(createEditor('First'));
 
-  fireEvent(screen.getByLabelText('Notes'), 'contentSizeChange', {
-    nativeEvent: { contentSize: { width: 300, height } },
-  });
+  fireEvent.changeText(screen.getByLabelText('Notes'), 'Second');
 
-  expect(screen.getByLabelText('Notes')).toHaveStyle({ minHeight: expectedHeight, maxHeight: 256 });
+  expect(screen.getByLabelText('Notes')).toHaveProp('defaultValue', 'First');
+});
+
+it('makes the typed text its defaultValue when the font scale changes', () => {
+  render(createEditor('First'));
+  fireEvent.changeText(screen.getByLabelText('Notes'), 'Second');
+
+  act(() => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1.5 } }));
+
+  expect(screen.getByLabelText('Notes')).toHaveProp('defaultValue', 'Second');
 });

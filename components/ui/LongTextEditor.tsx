@@ -1,5 +1,5 @@
-import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { spacing } from '../../constants/theme';
@@ -28,20 +28,29 @@ export function LongTextEditor({
   label,
   initialText,
   minHeight = DEFAULT_MIN_HEIGHT,
+  onChangeText,
   ...inputProps
 }: Props): ReactNode {
-  // A changed `defaultValue` would send the whole text back to the native view.
-  const [defaultValue] = useState(initialText);
-  const [contentHeight, setContentHeight] = useState(0);
+  // A changed `defaultValue` sends the whole text to the native view, so typing leaves it as it is.
+  const [defaultValue, setDefaultValue] = useState(initialText);
+  const textRef = useRef(initialText);
+  const { fontScale } = useWindowDimensions();
   const maxHeight = Math.max(minHeight, useSafeAreaFrame().height * MAX_HEIGHT_RATIO);
-  const heightLimits = { minHeight: Math.max(minHeight, contentHeight), maxHeight };
+  const heightLimits = { minHeight, maxHeight };
+
+  // The native view reverts to `defaultValue` when the system text size changes.
+  useEffect(() => setDefaultValue(textRef.current), [fontScale]);
+
+  function handleChangeText(text: string): void {
+    textRef.current = text;
+    onChangeText(text);
+  }
 
   const editorProps: AppTextInputProps = {
     ...inputProps,
     multiline: true,
     defaultValue,
-    onContentSizeChange: ({ nativeEvent }) =>
-      setContentHeight(Math.min(nativeEvent.contentSize.height, maxHeight)),
+    onChangeText: handleChangeText,
   };
 
   if (variant === 'boxed') return <TextField label={label} style={heightLimits} {...editorProps} />;

@@ -20,6 +20,10 @@
       * {
         scrollbar-width: none;
       }
+      /* As on a phone, a multiline input grows and shrinks with its text. */
+      textarea {
+        field-sizing: content;
+      }
       /* As on a phone, a covered screen keeps its layout, and so its lists keep their position. */
       [aria-hidden='true'][style*='display: none'] {
         display: flex !important;

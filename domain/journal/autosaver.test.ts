@@ -83,3 +83,13 @@ it('never saves a discarded value', async () => {
 
   expect(saveValue).not.toHaveBeenCalled();
 });
+
+it('reports no failure if an overlapping flush has already saved the value', async () => {
+  const { autosaver, saveValue } = createTestAutosaver();
+  saveValue.mockResolvedValueOnce().mockRejectedValueOnce(new Error('Injected failure'));
+  autosaver.scheduleSave({ text: 'Lunch' });
+
+  await Promise.all([autosaver.flushChanges(), autosaver.flushChanges()]);
+
+  expect(autosaver.getState()).toEqual({ status: 'saved' });
+});

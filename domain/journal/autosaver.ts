@@ -42,6 +42,8 @@ export function createAutosaver<Value extends object>(
     try {
       await saveValue(value);
     } catch (error) {
+      // An overlapping flush saved the value, or it was discarded, so there is nothing to retry.
+      if (unsavedValue === null) return true;
       setState({ status: 'failed', error });
       return false;
     }

@@ -92,3 +92,16 @@ it.each([
   expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Eli Stone');
   expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Met on the train.');
 });
+
+it('keeps no draft of a change that was undone just before the form closed', async () => {
+  await renderApp('/person/sam', { data: DATA });
+  await pressButton('Edit person');
+  await typeText('Name', 'Samuel');
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+
+  await typeText('Name', 'Sam Rivera');
+  await pressButton('Close');
+  await pressButton('Edit person');
+
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Sam Rivera');
+});

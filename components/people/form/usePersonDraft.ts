@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useStore } from 'react-redux';
 import { useDebouncedCallback } from 'use-debounce';
 
@@ -32,6 +32,7 @@ export function usePersonDraft(personId: string | null): PersonDraftControls {
   useAppStateChange('background', scheduleWrite.flush);
   // The iOS app switcher can terminate an app that is only inactive.
   useAppStateChange('inactive', scheduleWrite.flush);
+  useEffect(() => () => scheduleWrite.flush(), [scheduleWrite]);
 
   function deleteDraft(): void {
     scheduleWrite.cancel();

@@ -55,6 +55,8 @@ export function usePersonForm(
   });
 
   function updateDraft(): void {
+    // A keyboard can commit its last word while the saved form is closing.
+    if (savedPersonId !== undefined) return;
     scheduleWrite(findChanges(savedContent, { ...formik.values, notes: notesRef.current }));
   }
 

@@ -43,7 +43,11 @@ export function ContactImporter({ contacts, people, limitedAccessAction }: Props
 
   const importedIds = useMemo(() => findImportedContactIds(contacts, people), [contacts, people]);
   const results = useMemo(() => searchContacts(contacts, query), [contacts, query]);
-  const selectedCount = [...selectedIds].filter((id) => !importedIds.has(id)).length;
+  const selectedContacts = useMemo(
+    () => contacts.filter(({ id }) => selectedIds.has(id)),
+    [contacts, selectedIds],
+  );
+  const selectedCount = selectedContacts.filter(({ id }) => !importedIds.has(id)).length;
   const latestResult = importResults.at(-1);
   const isSearching = query.trim() !== '';
 
@@ -125,7 +129,7 @@ export function ContactImporter({ contacts, people, limitedAccessAction }: Props
       </BottomBar>
       {isConfirming && (
         <ImportSheet
-          contacts={contacts.filter(({ id }) => selectedIds.has(id))}
+          contacts={selectedContacts}
           newContactCount={selectedCount}
           onImported={handleImported}
           onClose={() => setIsConfirming(false)}

@@ -27,8 +27,15 @@ export function useContactList(): ContactList {
     return { status: 'loaded', contacts, isLimited: access === 'limited' };
   }
 
+  /** A failed reload keeps the loaded contacts, and with them the user's selection. */
+  function handleLoadFailure(): void {
+    setState((currentState) =>
+      currentState.status === 'loaded' ? currentState : { status: 'failed' },
+    );
+  }
+
   function loadContacts(pendingAccess: Promise<ContactsAccess>): Promise<void> {
-    return pendingAccess.then(readContacts).then(setState, () => setState({ status: 'failed' }));
+    return pendingAccess.then(readContacts).then(setState, handleLoadFailure);
   }
 
   const requestContacts = (): Promise<void> => loadContacts(contactsProvider.requestAccess());

@@ -1,5 +1,4 @@
-/** The code points of zero in Arabic-Indic, Persian, Devanagari, Bengali and full-width digits. */
-const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xff10];
+import { toAsciiDigits } from '../toAsciiDigits';
 
 /** Captures the sign, integer digits, separator and fraction digits. */
 const DECIMAL = /^(-?)(?=.)(\d*)(?:([.,٫])(\d+))?$/;
@@ -15,7 +14,7 @@ export function parseDecimal(
   text: string,
   decimalSeparator: string,
 ): { value: string } | { errorMessage: string } {
-  const normalizedText = Array.from(text.trim(), toAsciiCharacter).join('');
+  const normalizedText = toAsciiDigits(text.trim()).replace('−', '-');
   const match = DECIMAL.exec(normalizedText);
   if (match === null) {
     return {
@@ -41,11 +40,4 @@ export function parseDecimal(
   // Some Android keypads offer a period as their only separator, whatever the locale.
   if (separator === '.') return { value };
   return { errorMessage: `Use “${decimalSeparator}” before decimals, as in ${localizedText}.` };
-}
-
-function toAsciiCharacter(character: string): string {
-  if (character === '−') return '-';
-  const codePoint = character.charCodeAt(0);
-  const zeroCodePoint = ZERO_CODE_POINTS.find((zero) => codePoint >= zero && codePoint <= zero + 9);
-  return zeroCodePoint === undefined ? character : String(codePoint - zeroCodePoint);
 }

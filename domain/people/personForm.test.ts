@@ -27,6 +27,12 @@ describe('toPersonProfile', () => {
     expect(toPersonProfile(values, '', CONTEXT)).toEqual(PROFILE);
   });
 
+  it('reads an interval in Arabic-Indic digits', () => {
+    const values = { ...VALUES, overdueMode: 'custom' as const, overdueDaysText: '١٤' };
+
+    expect(toPersonProfile(values, '', CONTEXT).overdueDaysOverride).toBe(14);
+  });
+
   it('ignores the interval unless the mode is custom', () => {
     const profile = toPersonProfile({ ...VALUES, overdueDaysText: '14' }, '', CONTEXT);
 
@@ -43,6 +49,7 @@ describe('createPersonFormSchema', () => {
     { fieldTexts: { rate: ' 12,5 ' } },
     { overdueMode: 'custom', overdueDaysText: '1' },
     { overdueMode: 'custom', overdueDaysText: '365' },
+    { overdueMode: 'custom', overdueDaysText: '١٤' },
     { overdueMode: 'never', overdueDaysText: '999' },
   ])('accepts %j', (overrides) => {
     expect(schema.isValidSync({ ...VALUES, ...overrides })).toBe(true);

@@ -1,4 +1,5 @@
 import { parseFieldValue, toFieldInputText } from '../fields/fieldValues';
+import { parseOverdueDays } from '../overdueDaysSchema';
 import { trimToNull } from '../text';
 import type { FieldDef } from '../types';
 import type { PersonProfile } from './personProfile';
@@ -68,7 +69,8 @@ export function toPersonProfile(
     phone: trimToNull(values.phone),
     email: trimToNull(values.email),
     contactRef: values.contactRef,
-    overdueDaysOverride: values.overdueMode === 'custom' ? Number(values.overdueDaysText) : null,
+    overdueDaysOverride:
+      values.overdueMode === 'custom' ? parseOverdueDays(values.overdueDaysText) : null,
     isOverdueExempt: values.overdueMode === 'never',
   };
 }

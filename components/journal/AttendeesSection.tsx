@@ -12,12 +12,17 @@ import type { EntryDraft } from './useEntryDraft';
 
 type Props = { draft: EntryDraft; requestedPersonId?: string };
 
+/** Below more cards than this, the section's own action has scrolled out of view. */
+const MAX_VISIBLE_CARD_COUNT = 4;
+
 export function AttendeesSection({ draft, requestedPersonId }: Props): ReactNode {
   const { renderedContent, revision, updateText, updateAttendees } = draft;
   const { attendees } = renderedContent;
   const peopleById = useAppSelector(selectPeopleById);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const [autoFocusPersonId, setAutoFocusPersonId] = useState(requestedPersonId);
+  const [focusRequest, setFocusRequest] = useState({ personId: requestedPersonId, revision });
+  // A later revision remounts the notes, which must not open the keyboard again.
+  const autoFocusPersonId = focusRequest.revision === revision ? focusRequest.personId : undefined;
   const hasAttendees = attendees.length > 0;
 
   const attachPerson = useEffectEvent((personId: string) => {
@@ -32,7 +37,7 @@ export function AttendeesSection({ draft, requestedPersonId }: Props): ReactNode
   }
 
   async function handlePickerConfirm(personIds: string[]): Promise<void> {
-    setAutoFocusPersonId(personIds.length === 1 ? personIds[0] : undefined);
+    setFocusRequest({ personId: personIds.length === 1 ? personIds[0] : undefined, revision });
     updateAttendees((content) => addAttendees(content, personIds));
   }
 
@@ -59,6 +64,11 @@ export function AttendeesSection({ draft, requestedPersonId }: Props): ReactNode
           )
         );
       })}
+      {attendees.length > MAX_VISIBLE_CARD_COUNT && (
+        <RowGroup>
+          <Row icon="person-add-outline" title="Add more people" onPress={openPicker} />
+        </RowGroup>
+      )}
       {!hasAttendees && (
         <RowGroup>
           <Row

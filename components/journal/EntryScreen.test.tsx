@@ -5,6 +5,7 @@ import { pressButton } from '../../test/pressButton';
 import {
   advanceClock,
   ENTRY_PATH,
+  pushRoute,
   renderEntryScreen,
   typeEntryText,
 } from '../../test/renderEntryScreen';
@@ -56,6 +57,17 @@ describe('personId parameter', () => {
     await renderEntryScreen(DATA, path);
 
     expect(screen.getByLabelText('Note about Sam Rivera')).toHaveProp('autoFocus', true);
+  });
+
+  it('does not focus their note again when the entry is reloaded', async () => {
+    await renderEntryScreen(DATA, path);
+    await pushRoute(ENTRY_PATH);
+    typeEntryText('Dinner');
+
+    await pressButton('Back');
+    await advanceClock();
+
+    expect(screen.getByLabelText('Note about Sam Rivera')).toHaveProp('autoFocus', false);
   });
 
   it('keeps the note of a person who is attached already', async () => {

@@ -79,12 +79,15 @@ export function JournalScreen(): ReactNode {
         onEndReachedThreshold={2}
         ListEmptyComponent={renderEmptyState()}
         ListHeaderComponent={
-          <View style={styles.header}>
-            <ScreenTitle title="Journal" subtitle="Who you met, and what was said." />
-            {entries !== undefined && !isSearching && (
-              <TodayCard today={today} entry={entries.find(({ date }) => date === today)} />
-            )}
-          </View>
+          // The keyboard leaves little room, so results replace the title.
+          !isSearching ? (
+            <View style={styles.header}>
+              <ScreenTitle title="Journal" subtitle="Who you met, and what was said." />
+              {entries !== undefined && (
+                <TodayCard today={today} entry={entries.find(({ date }) => date === today)} />
+              )}
+            </View>
+          ) : null
         }
       />
       <BottomBar>

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { buildConnection, buildPerson } from '../../../test/builders';
+import { buildConnection, buildEntry, buildPerson } from '../../../test/builders';
 import { renderApp } from '../../../test/renderApp';
 import * as notFoundModule from '../PersonNotFoundScreen';
 
@@ -12,6 +12,27 @@ const DATA = {
   ],
   connections: [buildConnection(['sam', 'priya'])],
 };
+
+describe('with nine people on one entry, each with a note', () => {
+  const personIds = ['Ada', 'Bea', 'Cleo', 'Dara', 'Elif', 'Fay', 'Gus', 'Hana', 'Ivy'];
+  const data = {
+    people: personIds.map((id) => buildPerson({ id })),
+    entries: [buildEntry({ id: 'salon', date: '2020-01-08', text: 'Fully booked.' })],
+    entryPeople: personIds.map((personId) => ({
+      entryId: 'salon',
+      personId,
+      note: `Trim for ${personId}`,
+    })),
+  };
+
+  it.each(personIds)('shows only the note of %s as last discussed', async (personId) => {
+    await renderApp(`/person/${personId}`, { data });
+
+    const lastDiscussed = await screen.findByRole('button', { name: /Last discussed/ });
+
+    expect(lastDiscussed).toHaveTextContent(`Last discussedJan 8, 2020Trim for ${personId}`);
+  });
+});
 
 it.each([
   [/Phone/, 'tel:+12025550143'],

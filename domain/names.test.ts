@@ -8,6 +8,8 @@ it.each([
   ['🌻 Sunny', 'S'],
   ['🌻', '🌻'],
   ['田中花子', '田'],
+  ['+1 202 555 0113', '#'],
+  ['5', '5'],
 ])('abbreviates %s as %s', (name, expectedInitials) => {
   expect(getInitials(name)).toBe(expectedInitials);
 });
@@ -20,6 +22,7 @@ it.each([
   ['Sam Rivera', 'Sam'],
   ['🌻 Sunny', 'Sunny'],
   ['Dr. Ada Lin', 'Ada'],
+  ['Ivy, red coat', 'Ivy'],
   ['Mrs. Smith', 'Mrs. Smith'],
   ['Sam’s mom', 'Sam’s mom'],
 ])('takes the first name of %s to be %s', (name, expectedFirstName) => {

@@ -1,8 +1,9 @@
-import { router, useNavigation } from 'expo-router';
-import { usePreventRemove, useRoute, type NavigationAction } from 'expo-router/react-navigation';
+import { useNavigation } from 'expo-router';
+import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useRef, useState, type ReactNode } from 'react';
 
 import { hasUnsavedChanges, type Autosaver } from '../../domain/journal/autosaver';
+import { useDismissCoveringScreens } from '../../hooks/useDismissCoveringScreens';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { useSaveState } from './useSaveState';
 
@@ -11,17 +12,10 @@ type Props = { autosaver: Autosaver<unknown> };
 /** Saves before the screen is left, and asks first if that save fails. */
 export function AutosaveGuard({ autosaver }: Props): ReactNode {
   const navigation = useNavigation();
-  const route = useRoute();
+  const dismissCoveringScreens = useDismissCoveringScreens();
   const isFlushingRef = useRef(false);
   const state = useSaveState(autosaver);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-
-  /** A screen above this one can remove it too, and would hide the question. */
-  function dismissCoveringScreens(): void {
-    const routes = navigation.getState()?.routes ?? [];
-    const coveringCount = routes.toReversed().findIndex(({ key }) => key === route.key);
-    if (coveringCount > 0) router.dismiss(coveringCount);
-  }
 
   usePreventRemove(hasUnsavedChanges(state), async ({ data }) => {
     // A second tap on Back during the save would otherwise leave two screens.

@@ -1,11 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { colors, spacing } from '../../constants/theme';
 import type { Autosaver } from '../../domain/journal/autosaver';
-import { describeWriteError } from '../ui/describeWriteError';
-import { InlineError } from '../ui/InlineError';
-import { TextButton } from '../ui/TextButton';
+import { WriteErrorBanner } from '../ui/WriteErrorBanner';
 import { useSaveState } from './useSaveState';
 
 type Props = { autosaver: Autosaver<unknown> };
@@ -23,24 +19,5 @@ export function SaveFailureBanner({ autosaver }: Props): ReactNode {
   }, [state, autosaver]);
 
   if (state.status !== 'failed') return null;
-  return (
-    <View style={styles.banner}>
-      <View style={styles.message}>
-        <InlineError message={describeWriteError(state.error)} />
-      </View>
-      <TextButton variant="captionStrong" label="Try again" onPress={autosaver.flushChanges} />
-    </View>
-  );
+  return <WriteErrorBanner error={state.error} onRetry={autosaver.flushChanges} />;
 }
-
-const styles = StyleSheet.create({
-  banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.ms,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    backgroundColor: colors.dangerSurface,
-  },
-  message: { flex: 1 },
-});

@@ -2,17 +2,16 @@ import { router } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, spacing } from '../../../constants/theme';
+import { spacing } from '../../../constants/theme';
 import type { PersonProfile } from '../../../domain/people/personProfile';
 import type { FieldDef } from '../../../domain/types';
 import { Button } from '../../ui/Button';
-import { describeWriteError } from '../../ui/describeWriteError';
-import { InlineError } from '../../ui/InlineError';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { ScreenScrollView } from '../../ui/ScreenScrollView';
 import { UnsavedChangesGuard } from '../../ui/UnsavedChangesGuard';
+import { WriteErrorBanner } from '../../ui/WriteErrorBanner';
 import { PersonFields } from './PersonFields';
 import { useInvalidInputFocus } from './useInvalidInputFocus';
 import { usePersonForm } from './usePersonForm';
@@ -62,11 +61,7 @@ export function PersonForm({
       <ScreenHeader title={title} dismissKind="close">
         <Button variant="plain" label="Save" isDisabled={isSaved} onPress={handleSave} />
       </ScreenHeader>
-      {writeError !== undefined && (
-        <View style={styles.writeError}>
-          <InlineError message={describeWriteError(writeError)} />
-        </View>
-      )}
+      {writeError !== undefined && <WriteErrorBanner error={writeError} />}
       <ScreenScrollView ref={scrollViewRef}>
         <View ref={contentRef} collapsable={false} style={styles.content}>
           {form.isRestoredFromDraft && (
@@ -93,9 +88,4 @@ export function PersonForm({
 
 const styles = StyleSheet.create({
   content: { gap: spacing.lg },
-  writeError: {
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.ms,
-    backgroundColor: colors.dangerSurface,
-  },
 });

@@ -4,6 +4,8 @@ import type { Connection } from '../domain/types';
 import { buildConnection, buildPerson } from '../test/builders';
 import { getVisibleText, launchApp, tapButton } from './support/app';
 import { expect, test } from './support/fixtures';
+import { getElementCenter } from './support/map';
+import { SMALL_MAP } from './support/smallMap';
 
 const people = [
   buildPerson({ id: 'sam', name: 'Sam Rivera' }),
@@ -126,4 +128,17 @@ test('a list of 500 connections mounts only some of its rows', async ({ page }) 
     page.getByRole('button', { name: 'Edit connection with p11', exact: true }),
   ).toBeVisible();
   expect(await page.getByRole('button', { name: /^Edit connection/ }).count()).toBeLessThan(50);
+});
+
+test('a toast leaves the header above it usable', async ({ page }) => {
+  await launchApp(page, { data: SMALL_MAP, path: '/connection/new?sourceId=sam&targetId=priya' });
+  const closeButton = page.getByRole('button', { name: 'Close', exact: true });
+  const { x, y } = await getElementCenter(closeButton);
+  await tapButton(page, 'Save');
+  await page.getByRole('status').waitFor();
+
+  // A locator's tap would wait until nothing covers the button.
+  await page.touchscreen.tap(x, y);
+
+  await expect(page.getByRole('heading', { name: 'Add connection' })).toBeHidden();
 });

@@ -29,6 +29,11 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* react-native-web drops the inline "box-none" of the toast's containers, so they take taps. */
+      [style*='position: fixed']:has([role='status']),
+      [style*='position: fixed'] :has([role='status']) {
+        pointer-events: none !important;
+      }
     </style>
   </head>
   <body>

@@ -12,6 +12,9 @@ import { REPORT_KINDS } from './reports/reportFactories';
 import { useNetworkAnalysis } from './useNetworkAnalysis';
 import { useThumbnailPositions } from './useThumbnailPositions';
 
+/** The no-break spaces make a narrow screen wrap at the comma. */
+const SUBTITLE = 'Where your map is dense, and\u00a0where\u00a0thin.';
+
 export function InsightsScreen(): ReactNode {
   const analysis = useNetworkAnalysis();
   const positions = useThumbnailPositions(analysis);
@@ -19,7 +22,7 @@ export function InsightsScreen(): ReactNode {
   return (
     <Screen>
       <ScreenScrollView>
-        <ScreenTitle title="Insights" subtitle="Where your map is dense, and where thin." />
+        <ScreenTitle title="Insights" subtitle={SUBTITLE} />
         {analysis.graph.nodes.length === 0 ? (
           <EmptyState
             icon="analytics-outline"

@@ -25,14 +25,12 @@ export function OverdueRow({ item, maxElapsedDays, onPress }: Props): ReactNode 
         <AppText variant="bodyStrong" numberOfLines={1} style={styles.name}>
           {person.name}
         </AppText>
-        <AppText variant="caption" align="right" style={styles.elapsedTime}>
-          {person.lastMetDate === null && 'not met yet · '}
-          <AppText variant="caption" color={colors.accent}>
-            {elapsedText}
-          </AppText>
+        <AppText variant="caption" color={colors.accent} maxFontSizeMultiplier={1.4}>
+          {elapsedText}
         </AppText>
       </View>
-      <View aria-hidden>
+      {person.lastMetDate === null && <AppText variant="caption">Not met yet</AppText>}
+      <View aria-hidden style={styles.bar}>
         <ProgressBar label={elapsedText} progress={elapsedDays / maxElapsedDays} />
       </View>
     </DisclosureRow>
@@ -40,7 +38,7 @@ export function OverdueRow({ item, maxElapsedDays, onPress }: Props): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginBottom: 5 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   name: { flex: 1 },
-  elapsedTime: { maxWidth: '55%' },
+  bar: { marginTop: 5 },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../../constants/theme';
 import { formatCategoryName, type Category } from '../../domain/categories/category';
-import { formatInteger } from '../../domain/formatting';
+import { formatNameList } from '../../domain/formatNameList';
 import { getFirstName } from '../../domain/names';
 import { Divider } from '../ui/Divider';
 import { Icon } from '../ui/Icon';
@@ -20,8 +20,6 @@ type Props = {
   onDelete(): void;
   onClose(): void;
 };
-
-const NAMED_MEMBER_COUNT = 3;
 
 export function CategorySheet({
   category,
@@ -64,12 +62,7 @@ export function CategorySheet({
 
 function describeMembers({ members }: Category): string {
   if (members.length === 0) return 'No one yet';
-  const names = members
-    .slice(0, NAMED_MEMBER_COUNT)
-    .map(({ name }) => getFirstName(name))
-    .join(', ');
-  const unnamedCount = members.length - NAMED_MEMBER_COUNT;
-  return unnamedCount > 0 ? `${names} and ${formatInteger(unnamedCount)} more` : names;
+  return formatNameList(members.map(({ name }) => getFirstName(name)));
 }
 
 const styles = StyleSheet.create({

@@ -6,19 +6,18 @@ import { getDistinctNames } from '../../domain/connections/connectionSentence';
 import { findConnection } from '../../domain/connections/findConnection';
 import { useAppSelector } from '../../store/hooks';
 import { selectGraph, selectPeopleById } from '../../store/selectors';
-import { PersonPicker } from '../search/PersonPicker';
 import { FormFooter } from '../ui/FormFooter';
 import { InlineError } from '../ui/InlineError';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { ScreenScrollView } from '../ui/ScreenScrollView';
-import { useToast } from '../ui/ToastHost';
 import { UnsavedChangesGuard } from '../ui/UnsavedChangesGuard';
 import { ConnectionPreview } from './ConnectionPreview';
 import { DeleteConnectionButton } from './DeleteConnectionButton';
 import { DirectionField } from './DirectionField';
 import { DuplicateNotice } from './DuplicateNotice';
 import { EndpointFields, type EndpointField } from './EndpointFields';
+import { EndpointPicker } from './EndpointPicker';
 import { LabelField } from './LabelField';
 import { SaveButtons } from './SaveButtons';
 import { useConnectionForm, type ConnectionFormValues } from './useConnectionForm';
@@ -30,15 +29,16 @@ type Props = {
   onSave(input: ConnectionInput): Promise<void>;
 };
 
+type PickerState = { field: EndpointField; savedMessage?: string };
+
 export function ConnectionForm({ connectionId, initialValues, onSave }: Props): ReactNode {
   const { form, input, labelUsages, writeErrorMessage, submitForm } = useConnectionForm(
     initialValues,
     onSave,
   );
-  const { showToast } = useToast();
   const graph = useAppSelector(selectGraph);
   const peopleById = useAppSelector(selectPeopleById);
-  const [pickerField, setPickerField] = useState<EndpointField | null>(null);
+  const [picker, setPicker] = useState<PickerState | null>(null);
   const [isFinished, setIsFinished] = useState(false);
 
   const isNew = connectionId === undefined;
@@ -56,10 +56,11 @@ export function ConnectionForm({ connectionId, initialValues, onSave }: Props): 
   }
 
   async function handleSaveAndContinue(): Promise<void> {
-    if (!(await submitForm())) return;
-    if (source && target) showToast(`Connected ${getDistinctNames(source, target).join(' and ')}`);
+    const isSaved = await submitForm();
+    if (!isSaved || !source || !target) return;
     form.resetForm({ values: { ...form.values, targetId: '' } });
-    setPickerField('targetId');
+    const savedMessage = `Connected ${getDistinctNames(source, target).join(' and ')}`;
+    setPicker({ field: 'targetId', savedMessage });
   }
 
   return (
@@ -85,7 +86,7 @@ export function ConnectionForm({ connectionId, initialValues, onSave }: Props): 
           errorMessage={
             form.submitCount > 0 ? (form.errors.sourceId ?? form.errors.targetId) : null
           }
-          onPress={setPickerField}
+          onPress={(field) => setPicker({ field })}
         />
         <LabelField
           value={form.values.label}
@@ -115,13 +116,12 @@ export function ConnectionForm({ connectionId, initialValues, onSave }: Props): 
           onSaveAndContinue={isNew ? handleSaveAndContinue : undefined}
         />
       </FormFooter>
-      {pickerField && (
-        <PersonPicker
-          title="Choose a person"
-          canCreate
-          excludedIds={[pickerField === 'sourceId' ? input.targetId : input.sourceId]}
-          onSelect={(personId) => form.setFieldValue(pickerField, personId)}
-          onClose={() => setPickerField(null)}
+      {picker && (
+        <EndpointPicker
+          oppositeId={picker.field === 'sourceId' ? input.targetId : input.sourceId}
+          savedMessage={picker.savedMessage}
+          onSelect={(personId) => form.setFieldValue(picker.field, personId)}
+          onClose={() => setPicker(null)}
         />
       )}
       <UnsavedChangesGuard hasChanges={form.dirty && !isFinished && duplicate === null} />

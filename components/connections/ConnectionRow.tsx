@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../constants/theme';
 import { describeConnection } from '../../domain/connections/connectionSentence';
 import type { ConnectionSummary, PersonSummary } from '../../domain/types';
+import { openPerson } from '../recall/openPerson';
 import { Avatar } from '../ui/Avatar';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';
@@ -22,7 +23,7 @@ export function ConnectionRow({ connection, person, neighbor }: Props): ReactNod
           subtitle={describeConnection(connection, person, neighbor)}
           numberOfLines={3}
           trailing={null}
-          onPress={() => router.push({ pathname: '/person/[id]', params: { id: neighbor.id } })}
+          onPress={() => openPerson(neighbor.id)}
         />
       </View>
       <IconButton

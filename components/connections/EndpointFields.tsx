@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import { capitalizeFirstLetter, formatLastMet } from '../../domain/formatting';
 import type { PersonSummary } from '../../domain/types';
 import { useToday } from '../../hooks/useToday';
 import { usePersonCategories } from '../people/usePersonCategories';
 import { Avatar } from '../ui/Avatar';
-import { Icon } from '../ui/Icon';
+import { AvatarPlaceholder } from '../ui/AvatarPlaceholder';
 import { InlineError } from '../ui/InlineError';
 import { Row } from '../ui/Row';
 import { RowGroup } from '../ui/RowGroup';
@@ -46,17 +46,7 @@ type EndpointRowProps = { person?: PersonSummary; placeholder: string; onPress()
 
 function EndpointRow({ person, placeholder, onPress }: EndpointRowProps): ReactNode {
   if (person) return <SelectedPersonRow person={person} onPress={onPress} />;
-  return (
-    <Row
-      title={placeholder}
-      leading={
-        <View style={styles.emptyAvatar}>
-          <Icon name="add" size={20} color={colors.accent} />
-        </View>
-      }
-      onPress={onPress}
-    />
-  );
+  return <Row title={placeholder} leading={<AvatarPlaceholder />} onPress={onPress} />;
 }
 
 type SelectedPersonRowProps = { person: PersonSummary; onPress(): void };
@@ -77,14 +67,4 @@ function SelectedPersonRow({ person, onPress }: SelectedPersonRowProps): ReactNo
 
 const styles = StyleSheet.create({
   fields: { gap: spacing.sm },
-  emptyAvatar: {
-    width: 40,
-    height: 40,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-    borderWidth: 1,
-    borderStyle: 'dashed',
-    borderColor: colors.accentBorder,
-  },
 });

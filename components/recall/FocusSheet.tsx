@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 
 import { capitalizeFirstLetter, formatCount, formatLastMet } from '../../domain/formatting';
@@ -16,6 +15,7 @@ import { Section } from '../ui/Section';
 import { ConnectionsSummary } from './ConnectionsSummary';
 import { LastDiscussed } from './LastDiscussed';
 import { NeighborList } from './NeighborList';
+import { openPerson } from './openPerson';
 import { RecallSheet } from './RecallSheet';
 import { useFocusedPerson } from './useFocusedPerson';
 import { useMapFocusActions } from './useMapFocusActions';
@@ -81,11 +81,7 @@ export function FocusSheet({ personId, onHeightChange }: Props): ReactNode {
           </ScrollBody>
         )}
         <ButtonRow>
-          <Button
-            isFlexible
-            label="Open"
-            onPress={() => router.push({ pathname: '/person/[id]', params: { id: personId } })}
-          />
+          <Button isFlexible label="Open" onPress={() => openPerson(personId)} />
           <Button
             isFlexible
             variant="secondary"

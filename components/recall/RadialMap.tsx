@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,6 +11,7 @@ import { GraphDrawing } from '../map/GraphDrawing';
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
 import { buildRadialDrawing } from './buildRadialDrawing';
+import { openPerson } from './openPerson';
 
 type Props = { personId: string };
 
@@ -56,7 +56,7 @@ export function RadialMap({ personId }: Props): ReactNode {
         <Touchable
           key={id}
           tabIndex={-1}
-          onPress={() => router.push({ pathname: '/person/[id]', params: { id } })}
+          onPress={() => openPerson(id)}
           style={[styles.touchTarget, { left: x, top: y }]}
         />
       ))}

@@ -1,38 +1,27 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { colors, radii } from '../../constants/theme';
-import { Icon } from '../ui/Icon';
+import { getNameKey } from '../../domain/names';
+import { useAppSelector } from '../../store/hooks';
+import { selectPeopleWithNameKeys } from '../../store/personNameSelectors';
+import { AvatarPlaceholder } from '../ui/AvatarPlaceholder';
 import { Row } from '../ui/Row';
 
-type Props = { name: string; isNameInUse: boolean; onPress(): unknown };
+type Props = { name: string; onPress(): unknown };
 
-export function CreatePersonRow({ name, isNameInUse, onPress }: Props): ReactNode {
+export function CreatePersonRow({ name, onPress }: Props): ReactNode {
+  const typedNameKey = getNameKey(name);
+  const isNameInUse = useAppSelector(selectPeopleWithNameKeys).some(
+    ({ nameKey }) => nameKey === typedNameKey,
+  );
+
   return (
     <Row
       title={`Add “${name}”`}
       subtitle={isNameInUse ? 'As another person with this name' : 'As a new person'}
       numberOfLines={1}
-      leading={
-        <View style={styles.badge}>
-          <Icon name="add" color={colors.accent} />
-        </View>
-      }
+      leading={<AvatarPlaceholder />}
       trailing={null}
       onPress={onPress}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  badge: {
-    width: 40,
-    height: 40,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-    borderWidth: 1,
-    borderStyle: 'dashed',
-    borderColor: colors.accentBorder,
-  },
-});

@@ -52,6 +52,14 @@ describe('MultiPersonPicker', () => {
     expect(await screen.findByRole('checkbox', { name: /Nina/ })).toBeChecked();
   });
 
+  it('disables "Done" while a typed name is the only input', async () => {
+    await renderPicker({ canCreate: true });
+
+    fireEvent.changeText(screen.getByRole('searchbox'), 'Nina');
+
+    expect(await screen.findByRole('button', { name: 'Done' })).toBeDisabled();
+  });
+
   it('keeps the selection if onConfirm rejects', async () => {
     await renderPicker({ onConfirm: () => Promise.reject(new DiskFullError()) });
 

@@ -1,14 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { spacing } from '../../constants/theme';
-import { toggleValue } from '../../domain/collections';
 import { formatInteger } from '../../domain/formatting';
 import type { PersonSummary } from '../../domain/types';
-import { Button } from '../ui/Button';
+import { useIdSelection } from '../../hooks/useIdSelection';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { createSelectAllAction } from '../ui/createSelectAllAction';
 import { Overlay } from '../ui/Overlay';
-import { PickerScreen, type ListAction } from './PickerScreen';
+import { PickerScreen } from './PickerScreen';
 import { usePickerCandidates } from './usePickerCandidates';
 import { usePickerSubmit } from './usePickerSubmit';
 
@@ -35,31 +33,32 @@ export function MultiPersonPicker({
   onConfirm,
   onClose,
 }: Props): ReactNode {
-  const [selectedIds, setSelectedIds] = useState(initialIds);
+  const { selectedIds, setSelected } = useIdSelection(initialIds);
   const [pinnedIds, setPinnedIds] = useState(initialIds);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const candidates = usePickerCandidates(excludedIds, pinnedIds);
   const { submitValue, writeError } = usePickerSubmit(onConfirm, onClose);
-  const selectedIdSet = new Set(selectedIds);
+  const hasChanges =
+    selectedIds.size !== initialIds.length || initialIds.some((id) => !selectedIds.has(id));
 
   function handleClose(): void {
-    const isUnchanged =
-      selectedIds.length === initialIds.length && initialIds.every((id) => selectedIdSet.has(id));
-    if (isUnchanged) onClose();
-    else setIsConfirmingDiscard(true);
+    if (hasChanges) setIsConfirmingDiscard(true);
+    else onClose();
   }
 
   function handlePersonCreated(personId: string): void {
     setPinnedIds((ids) => [...ids, personId]);
-    setSelectedIds((ids) => [...ids, personId]);
+    setSelected([personId], true);
   }
 
-  function getSelectAllAction(results: readonly PersonSummary[]): ListAction {
-    const resultIds = new Set(results.map((person) => person.id));
-    const otherIds = selectedIds.filter((id) => !resultIds.has(id));
-    return otherIds.length + resultIds.size === selectedIds.length
-      ? { label: 'Deselect all results', onPress: () => setSelectedIds(otherIds) }
-      : { label: 'Select all results', onPress: () => setSelectedIds([...otherIds, ...resultIds]) };
+  function getSelectAllAction(
+    results: readonly PersonSummary[],
+  ): ReturnType<typeof createSelectAllAction> {
+    const resultIds = results.map((person) => person.id);
+    const areAllSelected = resultIds.every((id) => selectedIds.has(id));
+    return createSelectAllAction('all results', areAllSelected, (isSelected) =>
+      setSelected(resultIds, isSelected),
+    );
   }
 
   return (
@@ -68,20 +67,16 @@ export function MultiPersonPicker({
         <PickerScreen
           title={title}
           candidates={candidates}
-          selectedIds={selectedIdSet}
+          selectedIds={selectedIds}
           canCreate={canCreate}
           writeError={writeError}
-          confirmButton={
-            <Button
-              label={
-                selectedIds.length > 0 ? `Done · ${formatInteger(selectedIds.length)}` : 'Done'
-              }
-              onPress={() => submitValue([...selectedIds])}
-              style={styles.confirmButton}
-            />
-          }
+          confirmAction={{
+            label: selectedIds.size > 0 ? `Done · ${formatInteger(selectedIds.size)}` : 'Done',
+            hasChanges,
+            onPress: () => submitValue([...selectedIds]),
+          }}
           getResultsAction={canSelectAll ? getSelectAllAction : undefined}
-          onPersonPress={(personId) => setSelectedIds((ids) => toggleValue(ids, personId))}
+          onPersonPress={(personId) => setSelected([personId], !selectedIds.has(personId))}
           onPersonCreated={handlePersonCreated}
           onClose={handleClose}
         />
@@ -99,7 +94,3 @@ export function MultiPersonPicker({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  confirmButton: { paddingHorizontal: spacing.md },
-});

@@ -8,8 +8,11 @@ import { usePickerSubmit } from './usePickerSubmit';
 type Props = {
   title: string;
   excludedIds?: readonly string[];
+  /** Listed first. */
+  pinnedIds?: readonly string[];
   /** Offers to create a person from the typed name, and selects them. */
   canCreate?: boolean;
+  notice?: ReactNode;
   placeholder?: string;
   autoFocus?: boolean;
   /** If it rejects, the picker shows the error; otherwise `onClose` follows. */
@@ -18,8 +21,13 @@ type Props = {
 };
 
 /** Asks for one person. It is open while it is mounted. */
-export function PersonPicker({ excludedIds, onSelect, ...screenProps }: Props): ReactNode {
-  const candidates = usePickerCandidates(excludedIds);
+export function PersonPicker({
+  excludedIds,
+  pinnedIds,
+  onSelect,
+  ...screenProps
+}: Props): ReactNode {
+  const candidates = usePickerCandidates(excludedIds, pinnedIds);
   const { submitValue, writeError } = usePickerSubmit(onSelect, screenProps.onClose);
   return (
     <Overlay label={screenProps.title} onClose={screenProps.onClose}>

@@ -13,7 +13,11 @@ export function PickerEmptyState({ search, canCreate }: Props): ReactNode {
       <EmptyState
         icon="search-outline"
         title="No one matches"
-        message="Try part of a name, a group, a tag, or a word from your notes."
+        message={
+          canCreate
+            ? 'Add them below, or try part of a name.'
+            : 'Try part of a name, a group, a tag, or a word from your notes.'
+        }
       />
     );
   }

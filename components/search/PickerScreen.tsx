@@ -1,44 +1,34 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MAX_PERSON_NAME_LENGTH } from '../../constants/limits';
 import { spacing } from '../../constants/theme';
-import { getNameKey } from '../../domain/names';
-import type { PersonSummary } from '../../domain/types';
 import { createNameSchema } from '../../domain/validation';
 import { useCreatePersonMutation } from '../../store/personApi';
 import { BottomBar } from '../ui/BottomBar';
+import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { describeWriteError } from '../ui/describeWriteError';
-import { Divider } from '../ui/Divider';
 import { InlineError } from '../ui/InlineError';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
-import { ScreenList } from '../ui/ScreenList';
 import { SearchField } from '../ui/SearchField';
 import { Section } from '../ui/Section';
 import { CreatePersonRow } from './CreatePersonRow';
-import { PersonRow } from './PersonRow';
-import { PickerEmptyState } from './PickerEmptyState';
+import { PersonList } from './PersonList';
 import { usePersonSearch } from './usePersonSearch';
 import type { PickerCandidates } from './usePickerCandidates';
 
-export type ListAction = { label: string; onPress(): void };
-
-type Props = {
+type Props = Omit<ComponentProps<typeof PersonList>, 'search' | 'header'> & {
   title: string;
   candidates: PickerCandidates;
-  /** Makes the rows checkboxes. */
-  selectedIds?: ReadonlySet<string>;
-  canCreate?: boolean;
+  /** Shown above the list until a query is typed. */
+  notice?: ReactNode;
   placeholder?: string;
   autoFocus?: boolean;
   writeError: unknown;
-  /** Shown beside the search field. */
-  confirmButton?: ReactNode;
-  /** Returns the action shown above the results of a query. */
-  getResultsAction?(results: readonly PersonSummary[]): ListAction;
-  onPersonPress(personId: string): unknown;
+  /** The button beside the search field. */
+  confirmAction?: { label: string; hasChanges: boolean; onPress(): unknown };
   onPersonCreated(personId: string): unknown;
   onClose(): void;
 };
@@ -49,22 +39,21 @@ const nameSchema = createNameSchema(MAX_PERSON_NAME_LENGTH);
 export function PickerScreen({
   title,
   candidates: { people, listTitle },
-  selectedIds,
   canCreate = false,
-  placeholder = canCreate ? 'Search or add' : 'Search people',
+  notice,
+  placeholder,
   autoFocus,
   writeError,
-  confirmButton,
-  getResultsAction,
-  onPersonPress,
+  confirmAction,
   onPersonCreated,
   onClose,
+  ...listProps
 }: Props): ReactNode {
   const [query, setQuery] = useState('');
-  const [createPerson, creation] = useCreatePersonMutation();
+  const [createPerson, { error: creationError }] = useCreatePersonMutation();
   const search = usePersonSearch(people, query);
-  const results = search.isError ? [] : search.results;
   const newName = query.trim();
+  const canCreateFromQuery = canCreate && nameSchema.isValidSync(newName);
 
   async function handleCreate(): Promise<void> {
     const { data: personId } = await createPerson(nameSchema.cast(newName));
@@ -73,51 +62,40 @@ export function PickerScreen({
     await onPersonCreated(personId);
   }
 
-  const creationRow = canCreate && nameSchema.isValidSync(newName) && (
-    <CreatePersonRow
-      name={newName}
-      isNameInUse={results.length > 0 && getNameKey(results[0].name) === getNameKey(newName)}
-      onPress={handleCreate}
-    />
-  );
-  const heading =
-    search.terms.length > 0
-      ? { title: 'Results', count: results.length, action: getResultsAction?.(results) }
-      : { title: listTitle };
-
   return (
     <Screen>
       <ScreenHeader title={title} dismissKind="close" onDismiss={onClose} />
-      <ScreenList
-        data={results}
-        scrollResetKey={search.terms.join(' ')}
-        keyExtractor={(person) => person.id}
-        renderItem={({ item: person }) => (
-          <PersonRow
-            person={person}
-            searchTerms={search.terms}
-            isSelected={selectedIds?.has(person.id)}
-            onPress={() => onPersonPress(person.id)}
-          />
-        )}
-        ItemSeparatorComponent={Divider}
-        ListHeaderComponent={
-          results.length > 0 ? <Section {...heading} style={styles.heading} /> : null
+      <PersonList
+        search={search}
+        header={
+          <View style={styles.header}>
+            {notice}
+            <Section title={listTitle} />
+          </View>
         }
-        ListEmptyComponent={<PickerEmptyState search={search} canCreate={canCreate} />}
+        canCreate={canCreate}
+        {...listProps}
       />
       <BottomBar>
         <View style={styles.footer}>
-          <InlineError message={describeWriteError(writeError ?? creation.error)} />
-          {creationRow}
+          <InlineError message={describeWriteError(writeError ?? creationError)} />
+          {canCreateFromQuery && <CreatePersonRow name={newName} onPress={handleCreate} />}
           <ButtonRow>
             <SearchField
-              placeholder={placeholder}
-              autoFocus={autoFocus}
+              placeholder={placeholder ?? (canCreate ? 'Search or add' : 'Search people')}
+              autoFocus={autoFocus || (canCreate && people.length === 0)}
               value={query}
               onChangeText={setQuery}
             />
-            {confirmButton}
+            {confirmAction && (
+              <Button
+                label={confirmAction.label}
+                // Enabled, it would appear to submit the typed name, and discard it.
+                isDisabled={canCreateFromQuery && !confirmAction.hasChanges}
+                onPress={confirmAction.onPress}
+                style={styles.confirmButton}
+              />
+            )}
           </ButtonRow>
         </View>
       </BottomBar>
@@ -126,6 +104,7 @@ export function PickerScreen({
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingTop: spacing.md, paddingBottom: spacing.xs },
+  header: { gap: spacing.md },
   footer: { flex: 1, gap: spacing.xs },
+  confirmButton: { paddingHorizontal: spacing.md },
 });

@@ -1,21 +1,11 @@
 import { getConnectionSentence } from '../connections/connectionSentence';
+import { formatNameList } from '../formatNameList';
 import { capitalizeFirstLetter, formatCount } from '../formatting';
 import type { Neighbor } from '../graph/listNeighbors';
 import { getFirstName } from '../names';
 import type { PersonSummary } from '../types';
 
-const MAX_LISTED_NAME_COUNT = 4;
 const MAX_LISTED_LABEL_COUNT = 6;
-
-/** Returns "A", "A and B", "A, B and C", or "A, B, C and 5 others". */
-function formatNameList(names: readonly string[]): string {
-  if (names.length === 1) return names[0];
-  const leadingNames = names.slice(0, Math.min(names.length, MAX_LISTED_NAME_COUNT) - 1);
-  const remainingNames = names.slice(leadingNames.length);
-  const ending =
-    remainingNames.length === 1 ? remainingNames[0] : formatCount(remainingNames.length, 'other');
-  return `${leadingNames.join(', ')} and ${ending}`;
-}
 
 function describeLabeledConnection(person: PersonSummary, neighbor: Neighbor): string {
   const sentence = getConnectionSentence(neighbor.connection, person, neighbor.person);

@@ -13,6 +13,7 @@ import {
 } from '../../domain/contacts/contactList';
 import { formatInteger } from '../../domain/formatting';
 import { useIdSelection } from '../../hooks/useIdSelection';
+import { useSearchPlaceholder } from '../../hooks/useSearchPlaceholder';
 import { BottomBar } from '../ui/BottomBar';
 import { Button } from '../ui/Button';
 import { Divider } from '../ui/Divider';
@@ -36,6 +37,7 @@ type Props = {
 
 /** Stays open after an import, with the search and selection cleared for the next batch. */
 export function ContactImporter({ contacts, people, limitedAccessAction }: Props): ReactNode {
+  const placeholder = useSearchPlaceholder('Name or company');
   const [query, setQuery] = useState('');
   const [isConfirming, setIsConfirming] = useState(false);
   const [importResults, setImportResults] = useState<ContactImportResult[]>([]);
@@ -115,7 +117,7 @@ export function ContactImporter({ contacts, people, limitedAccessAction }: Props
         }
       />
       <BottomBar>
-        <SearchField placeholder="Name or company" value={query} onChangeText={setQuery} />
+        <SearchField placeholder={placeholder} value={query} onChangeText={setQuery} />
         {selectedCount === 0 && latestResult ? (
           <Button variant="secondary" label="Done" onPress={router.back} style={styles.button} />
         ) : (

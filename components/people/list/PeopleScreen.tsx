@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
 import { useIsScreenFocused } from '../../../hooks/useIsScreenFocused';
+import { useSearchPlaceholder } from '../../../hooks/useSearchPlaceholder';
 import { selectSortedPeople } from '../../../store/sortedPeople';
 import { PersonList } from '../../search/PersonList';
 import { usePersonSearch } from '../../search/usePersonSearch';
@@ -23,13 +23,10 @@ type Props = { shouldFocusSearch: boolean; onSearchFocused(): void };
 const ADD_ACTION = { label: 'Add person', onPress: () => router.push('/person/new') };
 const IMPORT_ACTION = { label: 'Import from Contacts', onPress: () => router.push('/import') };
 
-/** In a narrower app, the search field would clip its full placeholder. */
-const MIN_FULL_PLACEHOLDER_WIDTH = 350;
-
 export function PeopleScreen({ shouldFocusSearch, onSearchFocused }: Props): ReactNode {
   const people = useFocusedSelector(selectSortedPeople);
   const isScreenFocused = useIsScreenFocused();
-  const isNarrow = useSafeAreaFrame().width < MIN_FULL_PLACEHOLDER_WIDTH;
+  const placeholder = useSearchPlaceholder('Names, tags, notes');
   const [query, setQuery] = useState('');
   const search = usePersonSearch(people, query);
   const searchFieldRef = useRef<TextInput>(null);
@@ -66,7 +63,7 @@ export function PeopleScreen({ shouldFocusSearch, onSearchFocused }: Props): Rea
       <BottomBar>
         <SearchField
           ref={searchFieldRef}
-          placeholder={isNarrow ? 'Search people' : 'Names, tags, notes'}
+          placeholder={placeholder}
           value={query}
           onChangeText={setQuery}
         />

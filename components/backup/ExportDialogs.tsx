@@ -34,13 +34,13 @@ export function ExportDialogs({ flow }: Props): ReactNode {
             <Row
               icon="folder-outline"
               title="Save to a folder"
-              subtitle="On this phone or a memory card"
+              subtitle="Phone or memory card"
               onPress={() => flow.saveFileToDirectory(state.file)}
             />
             <Row
               icon="share-social-outline"
               title="Send with another app"
-              subtitle="To your computer or your new phone"
+              subtitle="To another device"
               onPress={() => flow.shareFile(state.file)}
             />
           </RowGroup>

@@ -60,7 +60,7 @@ function describeOpenError(error: unknown, isCorruptionConfirmed: boolean): Erro
     return {
       icon: 'bandage-outline',
       title: 'Your map’s file looks\u00A0damaged',
-      message: 'Nothing was changed or deleted. Try again, and Kithmap will check all of it.',
+      message: 'Nothing was changed or deleted. Try again, and Kithmap will check the whole file.',
     };
   }
   if (error instanceof UnsupportedVersionError) {

@@ -57,13 +57,13 @@ function simulateNewerVersion(service: DatabaseService): DatabaseService {
   };
 }
 
-/** Never completes the statement that inserts a backup's entries. */
+/** Never completes a statement in the middle of a restore. */
 function simulateStalledRestore(service: DatabaseService): DatabaseService {
   return {
     ...service,
     openConnection: async () =>
       interceptStatements(await service.openConnection(), (source) =>
-        source.startsWith('INSERT INTO entries') ? new Promise(() => undefined) : undefined,
+        source === 'DELETE FROM connections' ? new Promise(() => undefined) : undefined,
       ),
   };
 }

@@ -12,8 +12,9 @@ type Effort = { iterationCount: number; attemptCount: number };
 
 /** A small map is cheap to lay out and shows every defect, so it gets more effort. */
 const EFFORT_TIERS = [
-  { maxPersonCount: 40, iterationCount: 80, attemptCount: 8 },
-  { maxPersonCount: 100, iterationCount: 60, attemptCount: 4 },
+  { maxPersonCount: 16, iterationCount: 50, attemptCount: 6 },
+  { maxPersonCount: 40, iterationCount: 50, attemptCount: 3 },
+  { maxPersonCount: 100, iterationCount: 55, attemptCount: 2 },
 ];
 const DEFAULT_EFFORT: Effort = { iterationCount: 20, attemptCount: 1 };
 /** Above this, lines cross in any layout and rating the attempts costs more than making them. */

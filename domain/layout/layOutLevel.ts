@@ -8,7 +8,11 @@ import { scaleProgress, type Steps, visitInSteps } from './steps';
 /** The shift, in cluster radii, of a node whose links all lead to one other cluster. */
 const LINK_SHIFT = 1.3;
 /** Applied once per level, which gives a large map a portrait shape. */
-const VERTICAL_STRETCH = 1.08;
+const PORTRAIT_STRETCH = { x: 1, y: 1.08 };
+/** Opens gaps between the communities of a large map, so that they stand apart in the far view. */
+const SEPARATING_STRETCH = { x: 1.3, y: 1.5 };
+const MAX_COMPACT_NODE_COUNT = 120;
+const COARSE_ITERATION_COUNT = 20;
 const COARSE_LEVEL_PROGRESS = 0.25;
 
 /** Scatters each node over its cluster's disc, shifted toward the clusters that it is linked to. */
@@ -44,8 +48,15 @@ export function* layOutLevel(
 ): Steps {
   if (nodes.length === 1) return;
   const clusters = yield* coarsenLevel(nodes);
-  yield* scaleProgress(layOutLevel(clusters, iterationCount, random), 0, COARSE_LEVEL_PROGRESS);
-  clusters.forEach((cluster) => (cluster.y *= VERTICAL_STRETCH));
+  const coarseSteps = layOutLevel(clusters, COARSE_ITERATION_COUNT, random);
+  yield* scaleProgress(coarseSteps, 0, COARSE_LEVEL_PROGRESS);
+  const isLargeFinestLevel =
+    nodes.length > MAX_COMPACT_NODE_COUNT && nodes.every(({ mass }) => mass === 1);
+  const stretch = isLargeFinestLevel ? SEPARATING_STRETCH : PORTRAIT_STRETCH;
+  clusters.forEach((cluster) => {
+    cluster.x *= stretch.x;
+    cluster.y *= stretch.y;
+  });
   yield* initializePositions(nodes, clusters, random);
   yield* scaleProgress(simulateForces(nodes, iterationCount), COARSE_LEVEL_PROGRESS, 1);
 }

@@ -8,6 +8,7 @@ import {
 } from './findFreePosition';
 import { addPoints, findCentralPoint, ORIGIN } from './geometry';
 import { layOutComponent, selectEffort } from './layOutComponent';
+import { addDisc } from './occupancyGrid';
 import { getAnchorPoints, hasAnchor, type Placement, setPosition } from './placement';
 import { ASPECT_RATIO, PERSON_RADIUS } from './spacing';
 import { scaleProgress, type Steps, visitInSteps } from './steps';
@@ -19,6 +20,8 @@ const MAX_MARGIN_FACTOR = 2;
 const ANCHOR_SAMPLE_SIZE = 50;
 /** Times the square root of a component's size, this is about a quarter of its width. */
 const SEARCH_SPACING_FACTOR = 30;
+/** On a map of up to this many people, a new component is not placed in line with two others. */
+const MAX_NONCOLLINEAR_PERSON_COUNT = 6;
 
 /** Returns the radius that each member keeps free of other components. */
 function computeMargin(componentSize: number, personCount: number): number {
@@ -39,6 +42,16 @@ function createComponentSearch(placement: Placement, members: readonly number[])
   );
 }
 
+/** Reserves the extensions of each pair of placed people, where a later link would cross a dot. */
+function reserveCollinearPoints({ grid, points }: Placement): void {
+  const placedPoints = points.filter((point) => point !== undefined);
+  for (const first of placedPoints) {
+    for (const second of placedPoints) {
+      addDisc(grid, { x: 2 * first.x - second.x, y: 2 * first.y - second.y }, 0);
+    }
+  }
+}
+
 /** Lays out each component by itself, then moves it as a whole into the nearest free space. */
 export function* placeComponents(placement: Placement, components: readonly Component[]): Steps {
   const random = createRandom(SEED);
@@ -46,6 +59,7 @@ export function* placeComponents(placement: Placement, components: readonly Comp
   const effort = selectEffort(personCount);
   let search = createSpiralSearch(ORIGIN, 0);
   let progress = 0;
+  if (placement.points.length <= MAX_NONCOLLINEAR_PERSON_COUNT) reserveCollinearPoints(placement);
 
   for (const { personIndexes, nodes } of components) {
     const endProgress = progress + personIndexes.length / personCount;

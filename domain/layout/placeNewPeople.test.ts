@@ -212,3 +212,15 @@ describe('placeNewPeople with saved positions', () => {
     fc.assert(property, { seed: 1 });
   });
 });
+
+it('does not put the first three people in a row when they are added one at a time', () => {
+  const positions: Positions = {};
+  for (const count of [1, 2, 3]) {
+    Object.assign(positions, computePositions(buildTestGraph(createIds(count), []), positions));
+  }
+
+  const { p0, p1, p2 } = positions;
+  const crossProduct = (p2.x - p1.x) * (p0.y - p1.y) - (p2.y - p1.y) * (p0.x - p1.x);
+  const distanceToLine = Math.abs(crossProduct) / computeDistance(p1, p2);
+  expect(distanceToLine).toBeGreaterThan(30);
+});

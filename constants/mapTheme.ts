@@ -5,7 +5,7 @@ export const lineStyles = {
   dimmed: {
     color: colors.textPrimary,
     opacity: 0.1,
-    minOpacity: 0.06,
+    minOpacity: 0.04,
     width: 1,
     fullWidthCount: 100,
   },
@@ -31,7 +31,9 @@ export const dotStyle = {
   /** The glow's radius, as a multiple of the dot's. */
   glowRatio: 2.5,
   glowOpacity: 0.42,
-  ringGap: 7,
+  /** The ring's radius is this multiple of the dot's, plus `ringGap`. */
+  ringRatio: 1.35,
+  ringGap: 2.5,
   ringWidth: 1.5,
   selectedScale: 1.25,
 } as const;
@@ -39,12 +41,12 @@ export const dotStyle = {
 export const arrowStyle = { length: 6.5, halfWidth: 3.8, gap: 5, opacityRatio: 1.9 } as const;
 
 export const tintStyle = {
-  opacity: 0.2,
+  opacity: 0.36,
   /** The tint's radius, as a multiple of the radius that the group's members occupy. */
-  radiusRatio: 1.6,
+  radiusRatio: 1.7,
   minAspectRatio: 0.7,
   /** A region with a larger radius on screen fades, or its tint would wash out the whole view. */
-  maxFullRadius: 120,
+  maxFullRadius: 60,
 } as const;
 
 /** In points, at a text scale of 1. */

@@ -46,6 +46,7 @@ export function GraphDrawing({ size, nodes, links, dotScale = 1 }: Props): React
     regions: [],
     bounds,
     visibleArea: bounds,
+    edgeMargin: 0,
     obstacles: [],
     isOverview: false,
     textScale,

@@ -1,7 +1,8 @@
 import { useEffect, useMemo } from 'react';
 
 import type { Camera } from '../../domain/map/camera';
-import { computeFitCamera, computeRevealCamera, type MapFrame } from '../../domain/map/framing';
+import { computeModelCamera } from '../../domain/map/computeModelCamera';
+import { computeRevealCamera, type MapFrame } from '../../domain/map/framing';
 import type { MapModel } from '../../domain/map/mapModel';
 import { getFilterKey, keepContentInView, MAP_VIEWPORT } from '../../domain/map/viewport';
 import type { Point } from '../../domain/types';
@@ -35,9 +36,7 @@ export function useMapViewport(
 
   const targetCamera = useMemo(
     () =>
-      savedCamera
-        ? keepContentInView(savedCamera, model, frame)
-        : computeFitCamera(model.framedNodes, frame),
+      savedCamera ? keepContentInView(savedCamera, model, frame) : computeModelCamera(model, frame),
     [savedCamera, model, frame],
   );
 

@@ -1,7 +1,6 @@
 import type { Graph, GraphEdge } from '../graph/buildGraph';
 import type { Group, Positions } from '../types';
 import type { Emphasis } from './drawing';
-import { excludeOutliers } from './excludeOutliers';
 import { findGroupRegions } from './findGroupRegions';
 import { isEdgeVisible, type NodeVisibility } from './mapFilter';
 import type { MapFocus } from './mapFocus';
@@ -18,11 +17,13 @@ type ModelInput = {
 };
 
 const MAX_UNCROWDED_COUNT = 300;
-/** On a crowded map longer links are dimmed, or they would bury every cluster that they cross. */
+/** On a crowded map longer links are dimmed, or they would obscure every cluster that they cross. */
 const LONG_LINK_LENGTH = 520;
 /** People with at least this many connections rank equally. */
 const MAX_RANKED_CONNECTION_COUNT = 99;
 const MAX_CLOSENESS = 5;
+/** In the label rank, one level of closeness counts as much as this many connections. */
+const CLOSENESS_WEIGHT = 4;
 
 /** Returns null for a hidden node. The focus overrides the filter. */
 function getNodeEmphasis(
@@ -56,12 +57,12 @@ function isLongLink(source: MapNode, target: MapNode): boolean {
   return deltaX * deltaX + deltaY * deltaY > LONG_LINK_LENGTH * LONG_LINK_LENGTH;
 }
 
-/** Ranks the people in focus first, then the closer ones, then the better connected ones. */
+/** Ranks the people in focus first, then the others by closeness and connection count together. */
 function getLabelRank({ emphasis, closeness, connectionCount }: MapNode): number {
   if (emphasis === 'highlighted') return 0;
-  const ranksPerCloseness = MAX_RANKED_CONNECTION_COUNT + 1;
-  const lastRank = (MAX_CLOSENESS - closeness + 1) * ranksPerCloseness;
-  return lastRank - Math.min(connectionCount, MAX_RANKED_CONNECTION_COUNT);
+  const closenessRank = (MAX_CLOSENESS - closeness) * CLOSENESS_WEIGHT;
+  const connectionRank = Math.max(0, MAX_RANKED_CONNECTION_COUNT - connectionCount);
+  return 1 + closenessRank + connectionRank;
 }
 
 /** A bucket sort: on Hermes, a comparison sort of thousands of nodes costs more than the scene. */
@@ -71,12 +72,6 @@ function sortByLabelRank(nodes: readonly (MapNode | null)[]): MapNode[] {
     if (node) (buckets[getLabelRank(node)] ??= []).push(node);
   });
   return buckets.flat();
-}
-
-/** A path is framed whole. Around one person, the most distant connections may stay out of view. */
-function listFramedNodes(focusedNodes: MapNode[]): MapNode[] {
-  const anchors = focusedNodes.filter((node) => node.emphasis === 'highlighted');
-  return anchors.length === 1 ? excludeOutliers(focusedNodes, anchors[0]) : focusedNodes;
 }
 
 /** Applies the filter and the focus to the people who have a position. */
@@ -119,7 +114,7 @@ export function buildMapModel({
     nodes,
     links,
     regions: focused ? [] : findGroupRegions(undimmedNodes, groups),
-    framedNodes: focused ? listFramedNodes(undimmedNodes) : nodes,
+    framedNodes: focused ? undimmedNodes : nodes,
     personCount: graph.nodes.length,
     hasFocus: focused !== null,
     isCrowded,

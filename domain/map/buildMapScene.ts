@@ -22,10 +22,11 @@ export type MapScene = {
   textScale: number;
 };
 
-/** More lines than this read only as a haze, which a sample of them draws just as well. */
+/** Above this count, lines cannot be told apart, so a sample of them looks the same. */
 const MAX_LINE_COUNT = 3000;
 const MAX_REGION_COUNT = 40;
 const MIN_REGION_RADIUS = 6;
+const LABEL_EDGE_MARGIN = 5;
 
 /** Returns an even sample of `links` that keeps every highlighted one. */
 function sampleLinks(links: readonly MapLink[]): readonly MapLink[] {
@@ -97,6 +98,7 @@ export function buildMapScene(
     regions,
     bounds,
     visibleArea: frame.freeArea,
+    edgeMargin: LABEL_EDGE_MARGIN,
     obstacles: frame.obstacles,
     textScale,
     isOverview: detail.isOverview,

@@ -4,7 +4,7 @@ import type { Closeness, Point } from '../types';
 import { formatPathPoint } from './pathData';
 import type { Rect } from './rect';
 
-// The parts of a drawing, in screen points. They know no renderer.
+// The parts of a drawing, in screen points. They are independent of the renderer.
 
 export type Emphasis = 'dimmed' | 'normal' | 'highlighted';
 
@@ -60,7 +60,9 @@ export function createDot(subject: DotSubject, { x, y }: Point, dotScale: number
 
 /** Returns the radius of `dot` including its ring. */
 export function getOuterRadius(dot: Dot): number {
-  return dot.emphasis === 'highlighted' ? dot.radius + dotStyle.ringGap : dot.radius;
+  return dot.emphasis === 'highlighted'
+    ? dot.radius * dotStyle.ringRatio + dotStyle.ringGap
+    : dot.radius;
 }
 
 /** `fraction` runs from 0 at the source of the line to 1 at its target. */

@@ -18,6 +18,12 @@ it('centers a region on members who sit together', () => {
   expect(regions).toEqual([{ ...WORK, x: 225, y: 225, radiusX: 150, radiusY: 150 }]);
 });
 
+it('ignores a member who is far from the others', () => {
+  const regions = findLatticeRegions((index) => [0, 1, 10, 11, 99].includes(index));
+
+  expect(regions).toEqual([{ ...WORK, x: 225, y: 225, radiusX: 150, radiusY: 150 }]);
+});
+
 it.each([
   ['a single member', (index: number) => index === 0],
   ['members in the four corners', (index: number) => [0, 9, 90, 99].includes(index)],

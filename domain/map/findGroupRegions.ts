@@ -2,6 +2,7 @@ import { computeCentroid } from '../layout/geometry';
 import { PERSON_RADIUS } from '../layout/spacing';
 import type { Group, Point } from '../types';
 import type { Region } from './drawing';
+import { excludeOutliers } from './excludeOutliers';
 import type { MapNode } from './mapModel';
 
 type Ellipse = Pick<Region, 'x' | 'y' | 'radiusX' | 'radiusY'>;
@@ -48,7 +49,9 @@ export function findGroupRegions(nodes: readonly MapNode[], groups: readonly Gro
   const regions = groups.flatMap((group) => {
     const members = membersByGroupId.get(group.id) ?? [];
     if (members.length < MIN_MEMBER_COUNT) return [];
-    const region = { ...group, ...fitEllipse(members) };
+    // A member who sits with another group would stretch the region across the map.
+    const coreMembers = excludeOutliers(members, computeCentroid(members), MAX_RADIUS_PER_MEMBER);
+    const region = { ...group, ...fitEllipse(coreMembers) };
     const maxRadius = MAX_RADIUS_PER_MEMBER * Math.sqrt(members.length);
     const isScattered = Math.max(region.radiusX, region.radiusY) > maxRadius;
     const isLarge = members.length >= nodes.length * LARGE_GROUP_SHARE;

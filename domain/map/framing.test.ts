@@ -19,7 +19,7 @@ describe('computeFitCamera', () => {
 
     const camera = computeFitCamera(CORNERS, { ...TEST_FRAME, freeArea });
 
-    expect(CORNERS.map((point) => Math.round(toScreenPoint(camera, point).y))).toEqual([32, 368]);
+    expect(CORNERS.map((point) => Math.round(toScreenPoint(camera, point).y))).toEqual([56, 344]);
   });
 
   it('keeps people out from under a button', () => {
@@ -37,7 +37,7 @@ describe('computeRevealCamera', () => {
   });
 
   it('pans just far enough to show a person', () => {
-    expect(computeRevealCamera(IDENTITY, [{ x: 592, y: 300 }], TEST_FRAME)).toEqual({
+    expect(computeRevealCamera(IDENTITY, [{ x: 576, y: 300 }], TEST_FRAME)).toEqual({
       x: -200,
       y: 0,
       scale: 1,
@@ -45,6 +45,6 @@ describe('computeRevealCamera', () => {
   });
 
   it('fits people who need a smaller scale', () => {
-    expect(computeRevealCamera(IDENTITY, CORNERS, TEST_FRAME).scale).toBeCloseTo(0.354);
+    expect(computeRevealCamera(IDENTITY, CORNERS, TEST_FRAME).scale).toBeCloseTo(0.322);
   });
 });

@@ -11,17 +11,22 @@ export type MapFrame = {
   obstacles: readonly Rect[];
 };
 
-/** Leaves room for the names of the outermost dots. */
+/** Reserves space for the names of the outermost dots. */
 const FIT_PADDING = { x: 38, y: 32 };
+/** Few people are drawn with larger dots and full names, which need more. */
+const SPARSE_FIT_PADDING = { x: 54, y: 56 };
+const MAX_SPARSE_POINT_COUNT = 16;
+const MAX_PADDING_RATIO = 0.18;
 const MAX_FIT_SCALE = 1;
 const OBSTACLE_CLEARANCE = 24;
 const OBSTACLE_STEP = 12;
 /** The user can zoom out to this fraction of the scale that fits everyone. */
 const MIN_SCALE_RATIO = 0.5;
 
-function getPaddedArea({ freeArea }: MapFrame): Rect {
-  const paddingX = Math.min(FIT_PADDING.x, freeArea.width / 4);
-  const paddingY = Math.min(FIT_PADDING.y, freeArea.height / 4);
+function getPaddedArea({ freeArea }: MapFrame, pointCount: number): Rect {
+  const padding = pointCount <= MAX_SPARSE_POINT_COUNT ? SPARSE_FIT_PADDING : FIT_PADDING;
+  const paddingX = Math.min(padding.x, freeArea.width * MAX_PADDING_RATIO);
+  const paddingY = Math.min(padding.y, freeArea.height * MAX_PADDING_RATIO);
   return expandRect(freeArea, -paddingX, -paddingY);
 }
 
@@ -44,7 +49,7 @@ function avoidObstacles(
       points.some((point) => containsPoint(obstacle, toScreenPoint(camera, point))),
     );
 
-  let area = getPaddedArea(frame);
+  let area = getPaddedArea(frame, points.length);
   while (area.height > OBSTACLE_STEP && isObstructed(computeCamera(area))) {
     area = { ...area, height: area.height - OBSTACLE_STEP };
   }
@@ -78,7 +83,7 @@ export function computeRevealCamera(
 
 export function computeCameraLimits(points: readonly Point[], frame: MapFrame): CameraLimits {
   const contentBounds = computeBounds(points);
-  const anchorArea = getPaddedArea(frame);
+  const anchorArea = getPaddedArea(frame, points.length);
   const minScale = fitBounds(contentBounds, anchorArea).scale * MIN_SCALE_RATIO;
   return { contentBounds, anchorArea, minScale };
 }

@@ -43,8 +43,8 @@ export function findPersonAt(scene: MapScene, worldPoint: Point): string | null 
 }
 
 /**
- * Returns the dots that have a finger's room around them. From 100% zoom it returns all of them,
- * so that two people who were dropped on one spot can be separated again.
+ * Returns the dots that are `FINGER_WIDTH` from all others. From 100% zoom it returns all of them,
+ * so that two people who were dropped at one position can be separated again.
  */
 export function listDragTargets({ dots, camera, bounds }: MapScene): DragTarget[] {
   if (dots.length > MAX_DRAG_TARGET_COUNT) return [];

@@ -18,7 +18,7 @@ const MIN_DOT_SCALE = 0.07;
 /** The floor of the dot scale for this many undimmed people; it falls as their number grows. */
 const SPARSE_DOT_SCALE = 0.8;
 const SPARSE_NODE_COUNT = 12;
-const MAX_SPARSE_ENLARGEMENT = 2.5;
+const MAX_SPARSE_ENLARGEMENT = 1.7;
 const MIN_CROWDED_LABEL_ZOOM = 0.5;
 const FULL_TEXT_ZOOM = 0.5;
 const COMPACT_TEXT_SCALE = 0.88;

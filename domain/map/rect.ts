@@ -60,6 +60,14 @@ export function intersectsRect(first: Rect, second: Rect): boolean {
   );
 }
 
+export function computeOverlapArea(first: Rect, second: Rect): number {
+  const right = Math.min(first.x + first.width, second.x + second.width);
+  const bottom = Math.min(first.y + first.height, second.y + second.height);
+  const width = Math.max(0, right - Math.max(first.x, second.x));
+  const height = Math.max(0, bottom - Math.max(first.y, second.y));
+  return width * height;
+}
+
 /** A separating axis test on the two axes of `rect` and the normal of the segment. */
 export function intersectsSegment(rect: Rect, start: Point, end: Point): boolean {
   const { x, y, width, height } = rect;

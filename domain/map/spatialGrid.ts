@@ -6,6 +6,7 @@ export type SpatialGrid = {
   removeRect(rect: Rect): void;
   /** Returns one inserted rectangle that overlaps `rect`, or null if there is none. */
   findOverlap(rect: Rect, ignoredRect?: Rect): Rect | null;
+  listOverlaps(rect: Rect): Rect[];
 };
 
 /** Cells have about the shape of a label. */
@@ -46,5 +47,10 @@ export function createSpatialGrid(bounds: Rect): SpatialGrid {
       }
       return null;
     },
+    listOverlaps: (rect) => [
+      ...new Set(
+        listCells(rect).flatMap((cell) => cell.filter((other) => intersectsRect(rect, other))),
+      ),
+    ],
   };
 }

@@ -1,10 +1,11 @@
 import { buildConnection } from '../../test/builders';
 import { buildTestModel, TEST_FRAME } from '../../test/mapBuilders';
-import { keepContentInView } from './viewport';
+import { EMPTY_MAP_FILTER } from './mapFilter';
+import { getFilterKey, keepContentInView } from './viewport';
 
 const IDENTITY = { x: 0, y: 0, scale: 1 };
 const DISTANT_PEOPLE = [
-  { id: 'a', x: -962, y: 300 },
+  { id: 'a', x: -946, y: 300 },
   { id: 'b', x: 5000, y: 300 },
 ];
 
@@ -18,4 +19,18 @@ it('lets the camera follow a line between two distant people', () => {
   const model = buildTestModel(DISTANT_PEOPLE, { connections: [buildConnection(['a', 'b'])] });
 
   expect(keepContentInView(IDENTITY, model, TEST_FRAME)).toBe(IDENTITY);
+});
+
+it('gives different keys to two person sets of equal name and size', () => {
+  const [firstKey, secondKey] = [
+    ['a', 'b'],
+    ['c', 'd'],
+  ].map((personIds) =>
+    getFilterKey({
+      ...EMPTY_MAP_FILTER,
+      personSet: { name: 'Cluster', personIds, includesNeighbors: false },
+    }),
+  );
+
+  expect(firstKey).not.toBe(secondKey);
 });

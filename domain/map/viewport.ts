@@ -17,7 +17,8 @@ export const MAP_VIEWPORT: DeviceValueDefinition<Viewport | null> = {
 
 /** Identifies `filter` without the thousands of ids that its person set can hold. */
 export function getFilterKey({ personSet, ...criteria }: MapFilter): string {
-  return JSON.stringify([criteria, personSet?.name, personSet?.personIds.length]);
+  const { name, personIds = [] } = personSet ?? {};
+  return JSON.stringify([criteria, name, personIds.length, personIds[0]]);
 }
 
 /** Returns `camera` if it shows any dot or line, otherwise one that shows the nearest person. */

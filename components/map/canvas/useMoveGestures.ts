@@ -30,7 +30,7 @@ export function useMoveGestures(
 ): { pan: PanGesture; pinch: PinchGesture } {
   const isMotionReduced = useReducedMotion();
   /** The person under the first finger. While it is null, the gesture moves the camera. */
-  const heldTarget = useSharedValue<DragTarget | null>(null);
+  const touchedTarget = useSharedValue<DragTarget | null>(null);
   const isDragging = useSharedValue(false);
   const hasPinched = useSharedValue(false);
   const startPoint = useSharedValue(ORIGIN);
@@ -47,15 +47,15 @@ export function useMoveGestures(
           cancelAnimation(camera);
           const point = toWorldPoint(camera.get(), event);
           const maxDistance = TOUCH_RADIUS / camera.get().scale;
-          // A finger that catches a moving map pans it further.
+          // A touch that interrupts a camera animation pans and never drags.
           const targets = isMoving.get() ? [] : dragTargets.get();
-          heldTarget.set(findNearestPoint(targets, point, maxDistance));
+          touchedTarget.set(findNearestPoint(targets, point, maxDistance));
           startPoint.set(point);
           hasPinched.set(false);
         })
         .onChange((event) => {
           'worklet';
-          const target = heldTarget.get();
+          const target = touchedTarget.get();
           if (target && event.numberOfPointers === 1) {
             const point = toWorldPoint(camera.get(), event);
             const start = startPoint.get();
@@ -65,7 +65,7 @@ export function useMoveGestures(
             return;
           }
           if (target && isDragging.get()) scheduleOnRN(cancelDrag, target);
-          heldTarget.set(null);
+          touchedTarget.set(null);
           isDragging.set(false);
           isMoving.set(true);
           const moved = translateCamera(camera.get(), event.changeX, event.changeY);
@@ -73,7 +73,7 @@ export function useMoveGestures(
         })
         .onFinalize(({ velocityX, velocityY }, isCompleted) => {
           'worklet';
-          const target = heldTarget.get();
+          const target = touchedTarget.get();
           if (target && isDragging.get()) {
             if (isCompleted) scheduleOnRN(dropPerson, target, dragPoint.get());
             else scheduleOnRN(cancelDrag, target);
@@ -100,7 +100,7 @@ export function useMoveGestures(
       startDrag,
       dropPerson,
       cancelDrag,
-      heldTarget,
+      touchedTarget,
       isDragging,
       hasPinched,
       startPoint,
@@ -118,7 +118,7 @@ export function useMoveGestures(
         })
         .onChange(({ scaleChange }) => {
           'worklet';
-          if (!isDragging.get()) heldTarget.set(null);
+          if (!isDragging.get()) touchedTarget.set(null);
           hasPinched.set(true);
           isMoving.set(true);
           const { minScale } = limits.get();
@@ -129,7 +129,7 @@ export function useMoveGestures(
           'worklet';
           if (isMoving.get()) finishMove(camera.get(), 0);
         }),
-    [camera, limits, isMoving, finishMove, heldTarget, isDragging, hasPinched, focalPoint],
+    [camera, limits, isMoving, finishMove, touchedTarget, isDragging, hasPinched, focalPoint],
   );
 
   return { pan, pinch };

@@ -2,7 +2,7 @@ import type { Point } from '../../types';
 import { getPointAlong, type Dot, type Line } from '../drawing';
 import { containsPoint, expandRect, type Rect } from '../rect';
 
-const EXIT_INSET = 12;
+const EXIT_INSET = 14;
 
 /** Returns the fraction of the way from `start`, inside `rect`, to `end` at which it leaves. */
 function getExitFraction(rect: Rect, start: Point, end: Point): number {

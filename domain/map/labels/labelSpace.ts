@@ -1,17 +1,28 @@
 import type { Point } from '../../types';
 import { getOuterRadius, type Dot, type Line } from '../drawing';
-import { containsPoint, containsRect, createSquare, type Rect } from '../rect';
+import {
+  computeOverlapArea,
+  containsPoint,
+  containsRect,
+  createSquare,
+  expandRect,
+  type Rect,
+} from '../rect';
 import { createSpatialGrid, type SpatialGrid } from '../spatialGrid';
 import { createCoverageRaster, type CoverageRaster } from './coverageRaster';
 
-/** The room that is left for labels in a drawing. */
+/** The occupied and free areas of a drawing, for label placement. */
 export type LabelSpace = {
-  /** What no label may overlap: dots, controls and other labels. */
+  /** Dots, controls and labels. */
   occupied: SpatialGrid;
+  /** The small dots in `occupied`, which a name of high priority may cover. */
+  coverableDots: Map<Rect, Dot>;
   /** What a label preferably avoids: lines and dimmed dots. */
   raster: CoverageRaster;
   bounds: Rect;
   visibleArea: Rect;
+  /** `visibleArea` without the margin that labels keep from its edges. */
+  labelArea: Rect;
 };
 
 type Request<Candidate> = {
@@ -30,14 +41,12 @@ export type Choice<Candidate> = { candidate: Candidate; rect: Rect; coverage: nu
 const MAX_TRACED_LINE_COUNT = 260;
 const HIGHLIGHTED_LINE_WEIGHT = 2;
 const DOT_MARGIN = 1;
-
-export function getDotRect(dot: Dot): Rect {
-  return createSquare(dot, getOuterRadius(dot) + DOT_MARGIN);
-}
+const MAX_COVERABLE_DOT_RADIUS = 7.5;
 
 export function createLabelSpace(
   bounds: Rect,
   visibleArea: Rect,
+  edgeMargin: number,
   lines: readonly Line[],
 ): LabelSpace {
   const occupied = createSpatialGrid(bounds);
@@ -51,12 +60,35 @@ export function createLabelSpace(
       ),
     );
   }
-  return { occupied, raster, bounds, visibleArea };
+  const labelArea = expandRect(visibleArea, -edgeMargin);
+  return { occupied, coverableDots: new Map(), raster, bounds, visibleArea, labelArea };
+}
+
+export function reserveDot(space: LabelSpace, dot: Dot): void {
+  const radius = getOuterRadius(dot);
+  const rect = createSquare(dot, radius + DOT_MARGIN);
+  space.occupied.insertRect(rect);
+  if (radius <= MAX_COVERABLE_DOT_RADIUS) space.coverableDots.set(rect, dot);
+}
+
+/**
+ * Returns the area of small dots that `rect` covers, or infinity if it overlaps one of
+ * `protectedDots` or anything but a small dot.
+ */
+export function measureCoveredDotArea(
+  space: LabelSpace,
+  rect: Rect,
+  protectedDots: readonly Dot[],
+): number {
+  return space.occupied.listOverlaps(rect).reduce((area, other) => {
+    const dot = space.coverableDots.get(other);
+    return dot && !protectedDots.includes(dot) ? area + computeOverlapArea(rect, other) : Infinity;
+  }, 0);
 }
 
 /** Returns the area that must contain a label: the label of something in view is wholly in view. */
 export function getContainer(space: LabelSpace, anchor: Point): Rect {
-  return containsPoint(space.visibleArea, anchor) ? space.visibleArea : space.bounds;
+  return containsPoint(space.visibleArea, anchor) ? space.labelArea : space.bounds;
 }
 
 /** Returns the free candidate that covers the least of the raster, or null if none is free. */

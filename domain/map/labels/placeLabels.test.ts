@@ -6,7 +6,7 @@ import {
   type PlacedPerson,
 } from '../../../test/mapBuilders';
 import type { Connection } from '../../types';
-import { getCenter } from '../rect';
+import { getCenter, intersectsRect } from '../rect';
 
 const SAM = { id: 'sam', name: 'Sam Rivera', x: 200, y: 300 };
 
@@ -40,6 +40,27 @@ describe('a name', () => {
     people[143].closeness = 5;
 
     expect(findLabel('p143', people)).toMatchObject({ kind: 'name' });
+  });
+});
+
+describe('among small dots that leave no free side', () => {
+  const people = buildPersonLattice(81, 70).map((person) =>
+    ['p40', 'p41'].includes(person.id)
+      ? { ...person, name: 'Valjean', closeness: 5 as const }
+      : person,
+  );
+  const { labels } = buildTestScene(buildTestModel(people), { x: 100, y: 100, scale: 0.3 });
+
+  it('names the people of highest priority', () => {
+    expect(labels.map((label) => label.id)).toEqual(expect.arrayContaining(['p40', 'p41']));
+  });
+
+  it('keeps all labels apart', () => {
+    const overlappingLabels = labels.filter((label) =>
+      labels.some((other) => other !== label && intersectsRect(label.rect, other.rect)),
+    );
+
+    expect(overlappingLabels).toEqual([]);
   });
 });
 

@@ -1,10 +1,10 @@
 import type { Point } from '../../types';
 import { getPointAlong, type Dot, type Label, type Line, type Region } from '../drawing';
 import { containsPoint, expandRect, type Rect } from '../rect';
-import { createLabelSpace, getDotRect } from './labelSpace';
+import { createLabelSpace, reserveDot } from './labelSpace';
 import { placeGroupName } from './placeGroupName';
 import { placeLinkLabel } from './placeLinkLabel';
-import { placeNames } from './placeNames';
+import { placeNames, type NameOptions } from './placeNames';
 
 type LabelInput = {
   /** In descending priority. */
@@ -16,6 +16,8 @@ type LabelInput = {
   bounds: Rect;
   /** The part of `bounds` that is in view. Its labels are placed first. */
   visibleArea: Rect;
+  /** The distance that labels keep from the edges of `visibleArea`. */
+  edgeMargin: number;
   /** Controls that cover parts of `visibleArea`. */
   obstacles: readonly Rect[];
   textScale: number;
@@ -24,21 +26,23 @@ type LabelInput = {
 };
 
 const MAX_LABEL_COUNT = 90;
-const MAX_THOROUGH_DOT_COUNT = 48;
+const MAX_EXHAUSTIVE_DOT_COUNT = 48;
+const PRIORITY_NAME_COUNT = 6;
+const SECONDARY_NAME_OPTIONS: NameOptions = { isExhaustive: false, priorityCount: 0 };
 const LABEL_MARGIN = 2;
 /** Covering a dimmed dot counts as much as covering this many raster cells of a line. */
 const DIMMED_DOT_WEIGHT = 2;
-/** With more dots than this in view, names of dimmed people would drown out the others. */
+/** With more dots than this in view, names of dimmed people would distract from the others. */
 const MAX_DOT_COUNT_FOR_DIMMED_NAMES = 30;
 
-/** Places labels by priority, clear of each other and of the undimmed dots. */
+/** Places labels by priority, clear of each other. Only the first names may cover undimmed dots. */
 export function placeLabels(input: LabelInput): Label[] {
   const { dots, regions, bounds, visibleArea, obstacles, textScale, isOverview } = input;
   const lines = input.lines.filter((line) => line.link.emphasis !== 'dimmed');
-  const space = createLabelSpace(bounds, visibleArea, lines);
+  const space = createLabelSpace(bounds, visibleArea, input.edgeMargin, lines);
   const labels: Label[] = [];
 
-  /** An attempt counts even if it finds no room, which bounds the work on a dense map. */
+  /** An attempt counts even if it fails, which bounds the work on a dense map. */
   function limitAttempts<Item>(items: readonly Item[]): Item[] {
     return items.slice(0, MAX_LABEL_COUNT - labels.length);
   }
@@ -49,15 +53,14 @@ export function placeLabels(input: LabelInput): Label[] {
     space.occupied.insertRect(expandRect(label.rect, LABEL_MARGIN));
   }
 
-  function addNames(namedDots: readonly Dot[], isThorough: boolean): void {
-    labels.push(...placeNames(limitAttempts(namedDots), space, textScale, isThorough));
+  function addNames(namedDots: readonly Dot[], options: NameOptions): void {
+    labels.push(...placeNames(limitAttempts(namedDots), space, textScale, options));
   }
 
   function addGroupNames(): void {
     regions.forEach((region) => addLabel(placeGroupName(region, isOverview, space, textScale)));
   }
 
-  const occupyDot = (dot: Dot): void => space.occupied.insertRect(getDotRect(dot));
   const isInView = (point: Point): boolean => containsPoint(visibleArea, point);
   const undimmedDots = dots.filter((dot) => dot.emphasis !== 'dimmed');
   const dimmedDots = dots.filter((dot) => dot.emphasis === 'dimmed' && isInView(dot));
@@ -69,20 +72,24 @@ export function placeLabels(input: LabelInput): Label[] {
   obstacles.forEach(space.occupied.insertRect);
   dimmedDots.forEach((dot) => space.raster.addPoint(dot, DIMMED_DOT_WEIGHT));
   if (isOverview) addGroupNames();
-  undimmedDots.forEach(occupyDot);
+  undimmedDots.forEach((dot) => reserveDot(space, dot));
   if (!isOverview) addGroupNames();
 
-  addNames(dotsInView, dotsInView.length <= MAX_THOROUGH_DOT_COUNT);
+  addNames(dotsInView, {
+    isExhaustive: dotsInView.length <= MAX_EXHAUSTIVE_DOT_COUNT,
+    // In an overview, a name on top of several dots would belong to none of them.
+    priorityCount: isOverview ? 0 : PRIORITY_NAME_COUNT,
+  });
   limitAttempts(labeledLines).forEach((line) => addLabel(placeLinkLabel(line, space, textScale)));
   if (dotsInView.length + dimmedDots.length <= MAX_DOT_COUNT_FOR_DIMMED_NAMES) {
-    dimmedDots.forEach(occupyDot);
-    addNames(dimmedDots, false);
+    dimmedDots.forEach((dot) => reserveDot(space, dot));
+    addNames(dimmedDots, SECONDARY_NAME_OPTIONS);
   }
   // The name of someone out of view must not reach into it as a fragment.
   space.occupied.insertRect(visibleArea);
   addNames(
     undimmedDots.filter((dot) => !isInView(dot)),
-    false,
+    SECONDARY_NAME_OPTIONS,
   );
   return labels;
 }

@@ -49,7 +49,7 @@ export function placeLinkLabel(line: Line, space: LabelSpace, textScale: number)
   }
   // A pill is opaque, so the lines beneath it do not matter.
   const choice = chooseCandidate(space, {
-    container: space.visibleArea,
+    container: space.labelArea,
     candidates,
     getRect: (rect) => rect,
     acceptedCoverage: Infinity,

@@ -1,45 +1,32 @@
-import type { Point, Size } from '../../types';
-import { getOuterRadius, type Dot, type Label, type LabelAlignment } from '../drawing';
-import { containsRect, createCenteredRect, type Rect } from '../rect';
-import { chooseCandidate, getContainer, type Choice, type LabelSpace } from './labelSpace';
+import type { Size } from '../../types';
+import type { Dot, Label } from '../drawing';
+import { containsRect, type Rect } from '../rect';
+import {
+  chooseCandidate,
+  getContainer,
+  measureCoveredDotArea,
+  type Choice,
+  type LabelSpace,
+} from './labelSpace';
 import { measureLabel } from './measureLabel';
-
-/** The direction from the dot to the label, and the label's shift in units of its own size. */
-type Side = { direction: Point; shift: Point; align: LabelAlignment };
+import { ALL_SIDES, getNameRect, MAIN_SIDES, type Side } from './nameSides';
+import { getShortName } from './shortenNames';
 
 type Placement = { dot: Dot; choice: Choice<Side> };
 
-const MAIN_SIDES: Side[] = [
-  { direction: { x: 0, y: 1 }, shift: { x: 0, y: 0.5 }, align: 'center' },
-  { direction: { x: 0, y: -1 }, shift: { x: 0, y: -0.5 }, align: 'center' },
-  { direction: { x: 1, y: 0 }, shift: { x: 0.5, y: 0 }, align: 'start' },
-  { direction: { x: -1, y: 0 }, shift: { x: -0.5, y: 0 }, align: 'end' },
-  { direction: { x: -0.6, y: 1 }, shift: { x: 0.5, y: 0.5 }, align: 'start' },
-  { direction: { x: 0.6, y: 1 }, shift: { x: -0.5, y: 0.5 }, align: 'end' },
-  { direction: { x: -0.6, y: -1 }, shift: { x: 0.5, y: -0.5 }, align: 'start' },
-  { direction: { x: 0.6, y: -1 }, shift: { x: -0.5, y: -0.5 }, align: 'end' },
-];
-const ALL_SIDES: Side[] = [
-  ...MAIN_SIDES,
-  { direction: { x: 1, y: 0 }, shift: { x: 0.5, y: 0.4 }, align: 'start' },
-  { direction: { x: 1, y: 0 }, shift: { x: 0.5, y: -0.4 }, align: 'start' },
-  { direction: { x: -1, y: 0 }, shift: { x: -0.5, y: 0.4 }, align: 'end' },
-  { direction: { x: -1, y: 0 }, shift: { x: -0.5, y: -0.4 }, align: 'end' },
-];
-const NAME_GAP = 2.5;
+export type NameOptions = {
+  /** Whether a name without a free side displaces others, overlaps rims of dots or is truncated. */
+  isExhaustive: boolean;
+  /** This many of the first names cover small dots if they have no free side. */
+  priorityCount: number;
+};
+
 /** One raster cell is a line that only grazes a corner of the label. */
 const MAX_UNBACKED_COVERAGE = 1;
 const TRUNCATED_NAME_LENGTH = 5;
+/** A name that overlaps dots by less than this many square points covers only their rims. */
+const MAX_RIM_AREA = 70;
 const MAX_DISPLACEMENT_DEPTH = 3;
-
-function getNameRect(dot: Dot, size: Size, { direction, shift }: Side): Rect {
-  const distance = getOuterRadius(dot) + NAME_GAP;
-  return createCenteredRect(
-    dot.x + direction.x * distance + shift.x * size.width,
-    dot.y + direction.y * distance + shift.y * size.height,
-    size,
-  );
-}
 
 function toLabel({ dot, choice }: Placement): Label {
   const { id, name: text, emphasis } = dot;
@@ -49,21 +36,27 @@ function toLabel({ dot, choice }: Placement): Label {
 }
 
 /**
- * Puts each name on the free side of its dot that the fewest lines cross, and occupies that room
- * in `space`. An earlier dot never loses its name to a later one. With `isThorough`, a name that
- * finds no room moves other names, or else is truncated.
+ * Puts each name on the free side of its dot that the fewest lines cross, and reserves its box in
+ * `space`. An earlier dot never loses its name to a later one.
  */
 export function placeNames(
   dots: readonly Dot[],
   space: LabelSpace,
   textScale: number,
-  isThorough: boolean,
+  { isExhaustive, priorityCount }: NameOptions,
 ): Label[] {
   const { occupied, raster } = space;
-  const sides = isThorough ? ALL_SIDES : MAIN_SIDES;
+  const sides = isExhaustive ? ALL_SIDES : MAIN_SIDES;
+  const maxDepth = isExhaustive ? MAX_DISPLACEMENT_DEPTH : 0;
   const placements = new Map<Rect, Placement>();
+  const priorityDots = dots.slice(0, priorityCount);
 
-  /** Takes `side` if a single name is in the way and that name finds room elsewhere. */
+  function addPlacement(dot: Dot, choice: Choice<Side>): void {
+    occupied.insertRect(choice.rect);
+    placements.set(choice.rect, { dot, choice });
+  }
+
+  /** Takes `side` if a single name overlaps it and that name can be placed elsewhere. */
   function tryDisplacingName(dot: Dot, size: Size, side: Side, depth: number): boolean {
     const rect = getNameRect(dot, size, side);
     const blockingRect = containsRect(getContainer(space, dot), rect) && occupied.findOverlap(rect);
@@ -95,22 +88,48 @@ export function placeNames(
     });
     if (!choice)
       return depth > 0 && sides.some((side) => tryDisplacingName(dot, size, side, depth));
-    occupied.insertRect(choice.rect);
-    placements.set(choice.rect, { dot, choice });
+    addPlacement(dot, choice);
     return true;
   }
 
-  const maxDepth = isThorough ? MAX_DISPLACEMENT_DEPTH : 0;
-  const unplacedDots: Dot[] = [];
-  dots.forEach((dot) => {
-    const size = measureLabel('name', dot.name, textScale);
-    if (dot.name !== '' && !tryPlacingName(dot, size, maxDepth)) unplacedDots.push(dot);
-  });
-  if (isThorough) {
-    unplacedDots.forEach((dot) => {
-      const truncatedName = `${dot.name.slice(0, TRUNCATED_NAME_LENGTH)}…`;
-      tryPlacingName(dot, measureLabel('name', truncatedName, textScale), maxDepth);
+  /** Takes the side on which the name covers the least of other dots, if below `maxCoveredArea`. */
+  function tryCoveringDots(dot: Dot, size: Size, maxCoveredArea: number): boolean {
+    let choice: Choice<Side> | null = null;
+    let minArea = maxCoveredArea;
+    for (const side of ALL_SIDES) {
+      const rect = getNameRect(dot, size, side);
+      const area = measureCoveredDotArea(space, rect, priorityDots);
+      if (area >= minArea || !containsRect(getContainer(space, dot), rect)) continue;
+      minArea = area;
+      choice = { candidate: side, rect, coverage: Infinity };
+    }
+    if (choice) addPlacement(dot, choice);
+    return choice !== null;
+  }
+
+  /** Tries the full name over the rims of dots, then the first name, then a truncated name. */
+  function tryShorteningName(dot: Dot): boolean {
+    if (tryCoveringDots(dot, measureLabel('name', dot.name, textScale), MAX_RIM_AREA)) return true;
+    const shortenedDot = { ...dot, name: getShortName(dot.name) };
+    const truncatedName = `${dot.name.slice(0, TRUNCATED_NAME_LENGTH)}…`;
+    return [shortenedDot.name, truncatedName].some((text) => {
+      const size = measureLabel('name', text, textScale);
+      return (
+        tryPlacingName(shortenedDot, size, maxDepth) ||
+        tryCoveringDots(shortenedDot, size, MAX_RIM_AREA)
+      );
     });
   }
+
+  const unplacedDots: Dot[] = [];
+  dots.forEach((dot) => {
+    if (dot.name === '') return;
+    const size = measureLabel('name', dot.name, textScale);
+    const isPlaced =
+      tryPlacingName(dot, size, maxDepth) ||
+      (priorityDots.includes(dot) && tryCoveringDots(dot, size, Infinity));
+    if (!isPlaced) unplacedDots.push(dot);
+  });
+  if (isExhaustive) unplacedDots.forEach(tryShorteningName);
   return Array.from(placements.values(), toLabel);
 }

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../constants/theme';
 import { describeConnection } from '../../domain/connections/connectionSentence';
 import type { ConnectionSummary, PersonSummary } from '../../domain/types';
-import { openPerson } from '../recall/openPerson';
+import { openPerson } from '../people/openPerson';
 import { Avatar } from '../ui/Avatar';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';

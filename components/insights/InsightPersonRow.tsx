@@ -10,7 +10,7 @@ export function InsightPersonRow({ person, ...rowProps }: Props): ReactNode {
   return (
     <Row
       title={person.name}
-      numberOfLines={1}
+      numberOfLines={2}
       leading={<Avatar person={person} size={32} />}
       {...rowProps}
     />

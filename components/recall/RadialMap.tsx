@@ -8,10 +8,10 @@ import { computeRadialLayout } from '../../domain/recall/computeRadialLayout';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { selectGraph } from '../../store/selectors';
 import { GraphDrawing } from '../map/GraphDrawing';
+import { openPerson } from '../people/openPerson';
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
 import { buildRadialDrawing } from './buildRadialDrawing';
-import { openPerson } from './openPerson';
 
 type Props = { personId: string };
 

@@ -15,9 +15,10 @@ export function usePickerSubmit<Value>(
   async function submitValue(value: Value): Promise<void> {
     if (isPendingRef.current) return;
     isPendingRef.current = true;
+    // After `onSubmit`, this would blur an input that `onSubmit` has focused.
+    Keyboard.dismiss();
     try {
       await onSubmit(value);
-      Keyboard.dismiss();
       onClose();
     } catch (error) {
       setWriteError(error);

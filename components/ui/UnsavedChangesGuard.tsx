@@ -2,6 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useState, type ReactNode } from 'react';
 
+import { useDismissCoveringScreens } from '../../hooks/useDismissCoveringScreens';
 import { ConfirmDialog } from './ConfirmDialog';
 
 type Props = { hasChanges: boolean; onDiscard?(): void };
@@ -12,8 +13,12 @@ type Props = { hasChanges: boolean; onDiscard?(): void };
  */
 export function UnsavedChangesGuard({ hasChanges, onDiscard }: Props): ReactNode {
   const navigation = useNavigation();
+  const dismissCoveringScreens = useDismissCoveringScreens();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(hasChanges, ({ data }) => {
+    dismissCoveringScreens();
+    setBlockedAction(data.action);
+  });
   if (blockedAction === null) return null;
 
   return (

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { formatCount } from '../../domain/formatting';
-import { overdueDaysSchema } from '../../domain/overdueDaysSchema';
+import { overdueDaysSchema, parseOverdueDays } from '../../domain/overdueDaysSchema';
 import { createDateAtTime, formatTimeOfDay, toTimeOfDay } from '../../domain/timeOfDay';
 import { useDeviceValue } from '../../hooks/useDeviceValue';
 import { useServices } from '../../hooks/useServices';
@@ -77,7 +77,7 @@ export function ReminderSection(): ReactNode {
           inputMode="numeric"
           initialText={String(overdueDays)}
           schema={overdueDaysSchema}
-          onSubmit={(text) => updateSettings({ overdueDays: Number(text) }).unwrap()}
+          onSubmit={(text) => updateSettings({ overdueDays: parseOverdueDays(text) }).unwrap()}
           onClose={() => setOpenEditor(null)}
         >
           <AppText variant="caption">

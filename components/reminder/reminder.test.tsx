@@ -100,6 +100,14 @@ it('links to the system settings while permission is denied', async () => {
   expect(scheduler.calls).toContain('openSystemSettings');
 });
 
+it('saves a threshold typed in Arabic-Indic digits', async () => {
+  await renderSettings();
+
+  await submitThreshold('١٤');
+
+  expect(await screen.findByText('14 days')).toBeOnTheScreen();
+});
+
 it.each(['0', '366', '7.5', ''])('rejects the threshold %j', async (text) => {
   await renderSettings();
 

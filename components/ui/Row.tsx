@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type AccessibilityProps } from 'react-native';
 
 import { colors, spacing } from '../../constants/theme';
 import { AppText } from './AppText';
@@ -20,6 +20,9 @@ export type RowProps = Pick<AccessibilityProps, 'role' | 'aria-label' | 'aria-ch
   isDisabled?: boolean;
 };
 
+/** Above this, a `value` beside the title would leave too little width for its words. */
+const MAX_INLINE_VALUE_FONT_SCALE = 1.3;
+
 export function Row({
   title,
   subtitle,
@@ -31,6 +34,7 @@ export function Row({
   onPress,
   ...touchableProps
 }: RowProps): ReactNode {
+  const isValueInline = useWindowDimensions().fontScale <= MAX_INLINE_VALUE_FONT_SCALE;
   const content = (
     <>
       {icon && <Icon name={icon} size={20} color={colors.accent} />}
@@ -44,8 +48,9 @@ export function Row({
             {subtitle}
           </AppText>
         )}
+        {value !== undefined && !isValueInline && <AppText variant="caption">{value}</AppText>}
       </View>
-      {value !== undefined && (
+      {value !== undefined && isValueInline && (
         <AppText variant="caption" align="right" style={styles.value}>
           {value}
         </AppText>

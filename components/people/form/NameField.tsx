@@ -1,4 +1,3 @@
-import { createSelector } from '@reduxjs/toolkit';
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
@@ -7,7 +6,7 @@ import { spacing } from '../../../constants/theme';
 import { getNameKey } from '../../../domain/names';
 import { countCodePoints } from '../../../domain/text';
 import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
-import { selectPeople } from '../../../store/selectors';
+import { selectPeopleWithNameKeys } from '../../../store/personNameSelectors';
 import { TextField } from '../../ui/TextField';
 import { DuplicateNameNotice } from './DuplicateNameNotice';
 
@@ -20,10 +19,6 @@ type Props = {
 };
 
 const LENGTH_COUNTER_THRESHOLD = 80;
-
-const selectPeopleWithNameKeys = createSelector([selectPeople], (people) =>
-  people.map((person) => ({ person, nameKey: getNameKey(person.name) })),
-);
 
 export function NameField({ ref, personId, name, errorMessage, onChange }: Props): ReactNode {
   const typedNameKey = getNameKey(name);

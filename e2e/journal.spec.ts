@@ -74,6 +74,17 @@ test('the editor grows with its text up to a limit', async ({ page }) => {
   await expect(editor).toHaveJSProperty('clientHeight', 338);
 });
 
+test('adding one person focuses their note', async ({ page }) => {
+  await launchApp(page, { path: '/entry/2020-01-08', data: { people: [buildPerson()] } });
+
+  await tapButton(page, 'Add people');
+  await page.getByRole('checkbox', { name: 'Sam Rivera' }).tap();
+  await tapButton(page, 'Done · 1');
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+
+  await expect(page.getByLabel('Note about Sam Rivera')).toBeFocused();
+});
+
 test('a note of one line is one line tall', async ({ page }) => {
   const data = { people: [buildPerson()] };
   await launchApp(page, { path: '/entry/2020-01-08?personId=sam', data });

@@ -1,26 +1,16 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getEntryContent } from '../db/entryRepository';
 import { interceptStatements } from '../dev/fakes/interceptStatements';
 import { openNodeConnection } from '../dev/node/openNodeConnection';
 import type { Snapshot } from '../domain/types';
 import { createTestDatabase } from './createTestDatabase';
+import { pushRoute } from './pushRoute';
 import { renderApp } from './renderApp';
 
 const ENTRY_DATE = '2027-01-05';
 
 export const ENTRY_PATH = `/entry/${ENTRY_DATE}`;
-
-/** Advances the fake clock. The default settles queries without reaching an autosave. */
-export function advanceClock(durationMs = 100) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
-export async function pushRoute(path: string) {
-  act(() => router.push(path));
-  await advanceClock();
-}
 
 export function typeEntryText(text: string) {
   fireEvent.changeText(screen.getByLabelText('The day'), text);

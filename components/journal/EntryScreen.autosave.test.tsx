@@ -1,15 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { advanceClock } from '../../test/advanceClock';
 import { buildEntry, buildPerson } from '../../test/builders';
 import { emitAppStateChange } from '../../test/emitAppStateChange';
 import { pressButton } from '../../test/pressButton';
-import {
-  advanceClock,
-  ENTRY_PATH,
-  pushRoute,
-  renderEntryScreen,
-  typeEntryText,
-} from '../../test/renderEntryScreen';
+import { pushRoute } from '../../test/pushRoute';
+import { ENTRY_PATH, renderEntryScreen, typeEntryText } from '../../test/renderEntryScreen';
 import * as appTextModule from '../ui/AppText';
 
 const LONG_TEXT = 'x'.repeat(100_000);

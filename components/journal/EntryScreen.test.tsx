@@ -1,14 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { advanceClock } from '../../test/advanceClock';
 import { buildEntry, buildPerson } from '../../test/builders';
 import { pressButton } from '../../test/pressButton';
-import {
-  advanceClock,
-  ENTRY_PATH,
-  pushRoute,
-  renderEntryScreen,
-  typeEntryText,
-} from '../../test/renderEntryScreen';
+import { pushRoute } from '../../test/pushRoute';
+import { ENTRY_PATH, renderEntryScreen, typeEntryText } from '../../test/renderEntryScreen';
 
 const DATA = {
   people: [buildPerson()],

@@ -2,10 +2,12 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { interceptStatements } from '../../../dev/fakes/interceptStatements';
 import { openNodeConnection } from '../../../dev/node/openNodeConnection';
+import { advanceClock } from '../../../test/advanceClock';
 import { buildPerson } from '../../../test/builders';
 import { createTestDatabase } from '../../../test/createTestDatabase';
 import { emitAppStateChange } from '../../../test/emitAppStateChange';
 import { pressButton } from '../../../test/pressButton';
+import { pushRoute } from '../../../test/pushRoute';
 import { renderApp } from '../../../test/renderApp';
 import * as notFoundModule from '../PersonNotFoundScreen';
 import * as fieldsModule from './PersonFields';
@@ -71,13 +73,13 @@ it('does not re-render while changed notes of 100,000 characters are typed and d
 
   await typeText('Notes', `${notes}y`);
   await typeText('Notes', `${notes}yz`);
-  await act(() => jest.advanceTimersByTimeAsync(3000));
+  await advanceClock(3000);
 
   expect(renderFields).not.toHaveBeenCalled();
 });
 
 it.each([
-  ['a pause in typing', () => act(() => jest.advanceTimersByTimeAsync(1000))],
+  ['a pause in typing', () => advanceClock(1000)],
   ['going to the background', () => emitAppStateChange('background')],
   ['opening the app switcher', () => emitAppStateChange('inactive')],
 ])('restores the input of an app that was terminated after %s', async (_description, trigger) => {
@@ -97,11 +99,21 @@ it('keeps no draft of a change that was undone just before the form closed', asy
   await renderApp('/person/sam', { data: DATA });
   await pressButton('Edit person');
   await typeText('Name', 'Samuel');
-  await act(() => jest.advanceTimersByTimeAsync(1000));
+  await advanceClock(1000);
 
   await typeText('Name', 'Sam Rivera');
   await pressButton('Close');
   await pressButton('Edit person');
 
   expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Sam Rivera');
+});
+
+it('asks when a screen above the changed form leaves for the map', async () => {
+  await renderApp('/person/new', { data: DATA });
+  await typeText('Name', 'Eli Stone');
+  await pushRoute('/person/sam');
+
+  await pressButton('Show on map');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });

@@ -19,7 +19,7 @@ export function ConnectionBanner({ sourceName, onCancel }: Props): ReactNode {
 
   return (
     <Animated.View entering={FadeIn.duration(durations.fast)} style={styles.banner}>
-      <AppText numberOfLines={2} style={styles.message}>
+      <AppText numberOfLines={2} maxFontSizeMultiplier={1.4} style={styles.message}>
         {message}
       </AppText>
       <Button variant="plain" label="Cancel" onPress={onCancel} />

@@ -13,7 +13,7 @@ import { Logo } from '../ui/Logo';
 
 /** Below this screen height the logo and title shrink, so that every action stays in sight. */
 const MIN_SPACIOUS_HEIGHT = 740;
-const LOGO_SIZES = { spacious: 232, compact: 96 };
+const LOGO_SIZES = { spacious: 232, compact: 68 };
 
 export function EmptyMap(): ReactNode {
   const isSpacious = useSafeAreaFrame().height >= MIN_SPACIOUS_HEIGHT;

@@ -10,6 +10,8 @@ import { MapGuidance } from './MapGuidance';
 import { MapScrim } from './MapScrim';
 
 type Props = {
+  /** Without matches, only the search and "Add person" are shown. */
+  hasMatches: boolean;
   shownCount: number;
   onFitPress(): void;
   onLayoutPress(): unknown;
@@ -17,6 +19,7 @@ type Props = {
 };
 
 export function MapControls({
+  hasMatches,
   shownCount,
   onFitPress,
   onLayoutPress,
@@ -30,26 +33,30 @@ export function MapControls({
       style={[styles.controls, { paddingBottom }]}
     >
       <MapScrim edge="bottom" />
-      <IconButton
-        variant="raised"
-        icon="sparkles-outline"
-        label="Tidy up"
-        isDisabled={shownCount < 2}
-        onPress={onLayoutPress}
-        style={styles.layoutButton}
-      />
-      <View style={styles.row}>
-        <View style={styles.guidance}>
-          <MapGuidance shownCount={shownCount} onLayoutPress={onLayoutPress} />
-        </View>
-        <IconButton
-          variant="raised"
-          icon="scan-outline"
-          label="Fit to screen"
-          isDisabled={shownCount === 0}
-          onPress={onFitPress}
-        />
-      </View>
+      {hasMatches && (
+        <>
+          <IconButton
+            variant="raised"
+            icon="sparkles-outline"
+            label="Tidy up"
+            isDisabled={shownCount < 2}
+            onPress={onLayoutPress}
+            style={styles.layoutButton}
+          />
+          <View style={styles.row}>
+            <View style={styles.guidance}>
+              <MapGuidance shownCount={shownCount} onLayoutPress={onLayoutPress} />
+            </View>
+            <IconButton
+              variant="raised"
+              icon="scan-outline"
+              label="Fit to screen"
+              isDisabled={shownCount === 0}
+              onPress={onFitPress}
+            />
+          </View>
+        </>
+      )}
       <View style={styles.row}>
         <MapSearch />
         <IconButton

@@ -37,5 +37,5 @@ const styles = StyleSheet.create({
     borderColor: colors.accentDivider,
     backgroundColor: colors.surfaceAccent,
   },
-  message: { flex: 1, paddingVertical: spacing.xs },
+  message: { flex: 1, paddingVertical: spacing.xs, paddingRight: spacing.xs },
 });

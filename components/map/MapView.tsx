@@ -97,6 +97,7 @@ export function MapView({ size }: Props): ReactNode {
 
       {!focus && (
         <MapControls
+          hasMatches={matchedCount > 0}
           shownCount={model.nodes.length}
           onFitPress={viewport.resetCamera}
           onLayoutPress={layout.startLayout}

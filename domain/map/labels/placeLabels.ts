@@ -32,8 +32,8 @@ const SECONDARY_NAME_OPTIONS: NameOptions = { isExhaustive: false, priorityCount
 const LABEL_MARGIN = 2;
 /** Covering a dimmed dot counts as much as covering this many raster cells of a line. */
 const DIMMED_DOT_WEIGHT = 2;
-/** With more dots than this in view, names of dimmed people would distract from the others. */
-const MAX_DOT_COUNT_FOR_DIMMED_NAMES = 30;
+/** With fewer square points per dot in view, names of dimmed people are left out. */
+const MIN_AREA_PER_DOT_FOR_DIMMED_NAMES = 5500;
 
 /** Places labels by priority, clear of each other. Only the first names may cover undimmed dots. */
 export function placeLabels(input: LabelInput): Label[] {
@@ -81,7 +81,9 @@ export function placeLabels(input: LabelInput): Label[] {
     priorityCount: isOverview ? 0 : PRIORITY_NAME_COUNT,
   });
   limitAttempts(labeledLines).forEach((line) => addLabel(placeLinkLabel(line, space, textScale)));
-  if (dotsInView.length + dimmedDots.length <= MAX_DOT_COUNT_FOR_DIMMED_NAMES) {
+  const areaPerDot =
+    (visibleArea.width * visibleArea.height) / (dotsInView.length + dimmedDots.length);
+  if (areaPerDot >= MIN_AREA_PER_DOT_FOR_DIMMED_NAMES) {
     dimmedDots.forEach((dot) => reserveDot(space, dot));
     addNames(dimmedDots, SECONDARY_NAME_OPTIONS);
   }

@@ -117,3 +117,17 @@ it('asks when a screen above the changed form leaves for the map', async () => {
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
+
+it('shows the values that a second form saved while it covered this one', async () => {
+  await renderApp('/person/sam/edit', { data: DATA });
+  await screen.findByDisplayValue('Sam Rivera');
+  await pushRoute('/person/sam');
+  await pushRoute('/person/sam/edit');
+  await typeText('Name', 'Samuel');
+  await pressButton('Save');
+  await screen.findByRole('heading', { name: 'Samuel' });
+
+  await pressButton('Back');
+
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Samuel');
+});

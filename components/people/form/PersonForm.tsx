@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../constants/theme';
 import type { PersonProfile } from '../../../domain/people/personProfile';
 import type { FieldDef } from '../../../domain/types';
+import { useIsScreenFocused } from '../../../hooks/useIsScreenFocused';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
@@ -22,7 +23,7 @@ type Props = {
   profile: PersonProfile;
   fieldDefs: readonly FieldDef[];
   shouldFocusNotes: boolean;
-  /** Remounts the form, after its draft has been deleted. */
+  /** Remounts the form, which then starts from the current `profile` and draft. */
   onReset(): void;
 };
 
@@ -45,6 +46,13 @@ export function PersonForm({
     if (personId === null) router.replace(`/person/${savedPersonId}`);
     else router.dismissTo(`/person/${savedPersonId}`);
   }, [personId, savedPersonId]);
+
+  // A shortcut can lead to a second form for this person. Saving the older one would revert it.
+  const [initialProfile] = useState(profile);
+  const isOutdated = !useIsScreenFocused() && !isSaved && profile !== initialProfile;
+  useEffect(() => {
+    if (isOutdated) onReset();
+  }, [isOutdated, onReset]);
 
   async function handleSave(): Promise<void> {
     await formik.submitForm();

@@ -1,18 +1,9 @@
-import { NavigationContext } from 'expo-router/react-navigation';
-import { use, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
+
+import { useScreenFocusStore } from './useScreenFocusStore';
 
 /** Like the router's `useIsFocused`, but also usable outside a navigator, where it is true. */
 export function useIsScreenFocused(): boolean {
-  const navigation = use(NavigationContext);
-
-  function subscribe(onChange: () => void): () => void {
-    const removeFocusListener = navigation?.addListener('focus', onChange);
-    const removeBlurListener = navigation?.addListener('blur', onChange);
-    return () => {
-      removeFocusListener?.();
-      removeBlurListener?.();
-    };
-  }
-
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+  const { subscribe, isFocused } = useScreenFocusStore();
+  return useSyncExternalStore(subscribe, isFocused);
 }

@@ -20,5 +20,9 @@ jest.mock('react-native-reanimated/mock', () => ({
 
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
+// React Native's Jest preset lacks these. The thread is never idle, so no tab is preloaded.
+globalThis.requestIdleCallback = jest.fn();
+globalThis.cancelIdleCallback = jest.fn();
+
 // Cache expiry, toasts and animations would otherwise leave timers running after a test.
 beforeEach(() => jest.useFakeTimers());

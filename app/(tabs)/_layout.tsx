@@ -3,13 +3,22 @@ import type { ReactNode } from 'react';
 
 import { useIsExportOverdue } from '../../components/backup/useIsExportOverdue';
 import { TopTabBar } from '../../components/shell/TopTabBar';
+import { useIdlePeriodCount } from '../../components/shell/useIdlePeriodCount';
+
+/** After launch these mount in the background, one in each idle period. */
+const PRELOAD_ORDER = ['people', 'journal', 'insights', 'settings'];
 
 export default function TabsLayout(): ReactNode {
   const settingsBadge = useIsExportOverdue() ? 'time for a backup' : undefined;
+  const preloadedNames = PRELOAD_ORDER.slice(0, useIdlePeriodCount(PRELOAD_ORDER.length));
   return (
     <Tabs
       tabBar={(props) => <TopTabBar {...props} />}
-      screenOptions={{ headerShown: false, tabBarPosition: 'top' }}
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        tabBarPosition: 'top',
+        lazy: !preloadedNames.includes(route.name),
+      })}
     >
       <Tabs.Screen name="index" options={{ title: 'Map' }} />
       <Tabs.Screen name="people" options={{ title: 'People' }} />

@@ -2,20 +2,9 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { colors, radii, shadows, spacing } from '../../constants/theme';
-import { AppText } from '../ui/AppText';
-import { Icon, type IconName } from '../ui/Icon';
-import { Touchable } from '../ui/Touchable';
+import { colors, spacing } from '../../constants/theme';
+import { TabButton } from './TabButton';
 
-const TAB_ICONS: Record<string, IconName> = {
-  index: 'map-outline',
-  people: 'people-outline',
-  journal: 'book-outline',
-  insights: 'analytics-outline',
-  settings: 'settings-outline',
-};
-
-/** A tab whose `tabBarBadge` option is set shows a dot; screen readers hear the badge's text. */
 export function TopTabBar({
   state,
   descriptors,
@@ -31,26 +20,15 @@ export function TopTabBar({
     <View role="tablist" style={[styles.bar, { paddingTop: insets.top }]}>
       {state.routes.map((route, index) => {
         const { title, tabBarBadge } = descriptors[route.key].options;
-        const isSelected = index === state.index;
-        const color = isSelected ? colors.accent : colors.textTertiary;
         return (
-          <Touchable
+          <TabButton
             key={route.key}
-            role="tab"
-            aria-label={tabBarBadge === undefined ? title : `${title}, ${tabBarBadge}`}
-            aria-selected={isSelected}
-            onPress={() => handleTabPress(route.name)}
-            style={styles.tab}
-          >
-            <View>
-              <Icon name={TAB_ICONS[route.name]} size={21} color={color} />
-              {tabBarBadge !== undefined && <View style={styles.badge} />}
-            </View>
-            <AppText variant="label" color={color} allowFontScaling={false} style={styles.label}>
-              {title}
-            </AppText>
-            {isSelected && <View style={styles.indicator} />}
-          </Touchable>
+            routeName={route.name}
+            title={title}
+            badge={tabBarBadge}
+            isSelected={index === state.index}
+            onPress={handleTabPress}
+          />
         );
       })}
     </View>
@@ -65,26 +43,5 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
     backgroundColor: colors.background,
-  },
-  tab: { flex: 1, height: 56, alignItems: 'center', justifyContent: 'center', gap: 1 },
-  label: { fontSize: 10.5, letterSpacing: 0.7 },
-  indicator: {
-    position: 'absolute',
-    bottom: -1,
-    width: 52,
-    height: 2,
-    borderRadius: radii.pill,
-    backgroundColor: colors.accent,
-    boxShadow: shadows.indicatorGlow,
-  },
-  badge: {
-    position: 'absolute',
-    top: -1,
-    right: -7,
-    width: 7,
-    height: 7,
-    borderRadius: radii.pill,
-    backgroundColor: colors.accent,
-    boxShadow: shadows.indicatorGlow,
   },
 });

@@ -3,7 +3,12 @@ import { createSelector } from '@reduxjs/toolkit';
 import { CATEGORY_ID_PROPERTIES, type CategoryKey } from '../domain/categories/category';
 import { toggleValue } from '../domain/collections';
 import type { DeviceValueDefinition } from '../domain/deviceValues';
-import { applyMapFilter, EMPTY_MAP_FILTER, type MapFilter } from '../domain/map/mapFilter';
+import {
+  applyMapFilter,
+  countFilterCriteria,
+  EMPTY_MAP_FILTER,
+  type MapFilter,
+} from '../domain/map/mapFilter';
 import { saveDeviceValue, selectDeviceValue } from './deviceValues';
 import type { AppThunk, RootState } from './rootReducer';
 import { selectGraph, selectGroupsById, selectTagsById } from './selectors';
@@ -24,6 +29,10 @@ export const selectMapFilter = createSelector(
     return isUnchanged ? filter : { ...filter, groupIds, tagIds };
   },
 );
+
+export function selectIsMapFiltered(state: RootState): boolean {
+  return countFilterCriteria(selectMapFilter(state)) > 0;
+}
 
 export const selectMapFilterResult = createSelector([selectGraph, selectMapFilter], applyMapFilter);
 

@@ -1,25 +1,25 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import Animated, { LinearTransition } from 'react-native-reanimated';
 
-import { durations, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import { formatInteger } from '../../domain/formatting';
 import { listFilterShortcuts } from '../../domain/categories/listFilterShortcuts';
 import { countFilterCriteria } from '../../domain/map/mapFilter';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { selectCategoriesByKind } from '../../store/categorySelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectMapFilter, toggleFilterCategory, updateMapFilter } from '../../store/mapFilter';
-import { CategoryChip } from '../categories/CategoryChip';
+import { selectMapFilter, updateMapFilter } from '../../store/mapFilter';
 import { Chip } from '../ui/Chip';
 import { FilterSheet } from './FilterSheet';
+import { FilterShortcutChip } from './FilterShortcutChip';
 
 type Props = {
   /** Reports the height that the filter sheet covers, and 0 once it has closed. */
   onSheetHeightChange(height: number): void;
 };
 
-const CHIP_TRANSITION = LinearTransition.duration(durations.normal);
+/** Enough chips to fill a phone's width. The others mount in a background render. */
+const INITIAL_SHORTCUT_COUNT = 6;
 
 export function FilterBar({ onSheetHeightChange }: Props): ReactNode {
   const dispatch = useAppDispatch();
@@ -32,6 +32,7 @@ export function FilterBar({ onSheetHeightChange }: Props): ReactNode {
   const criteriaCount = countFilterCriteria(filter);
   const isActive = criteriaCount > 0;
   const shortcuts = listFilterShortcuts(categoriesByKind, filter);
+  const maxShortcutCount = useDeferredValue(Infinity, INITIAL_SHORTCUT_COUNT);
   const categoryCount = categoriesByKind.group.length + categoriesByKind.tag.length;
 
   // The active chips lead the bar, so its start is brought into view when they change.
@@ -64,14 +65,12 @@ export function FilterBar({ onSheetHeightChange }: Props): ReactNode {
             onPress={() => dispatch(updateMapFilter({ personSet: null }))}
           />
         )}
-        {shortcuts.map(({ category, isSelected }) => (
-          <Animated.View key={`${category.kind}-${category.id}`} layout={CHIP_TRANSITION}>
-            <CategoryChip
-              category={category}
-              isSelected={isSelected}
-              onPress={() => dispatch(toggleFilterCategory(category))}
-            />
-          </Animated.View>
+        {shortcuts.slice(0, maxShortcutCount).map(({ category, isSelected }) => (
+          <FilterShortcutChip
+            key={`${category.kind}-${category.id}`}
+            category={category}
+            isSelected={isSelected}
+          />
         ))}
         {shortcuts.length < categoryCount && (
           <Chip

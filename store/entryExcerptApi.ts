@@ -1,6 +1,7 @@
 import { getLatestEntryExcerpt } from '../db/entryExcerptRepository';
 import type { EntryExcerpt } from '../domain/recall/extractEntryExcerpt';
 import { api, createQueryFn } from './api';
+import type { AppThunk } from './rootReducer';
 
 const entryExcerptApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -12,3 +13,11 @@ const entryExcerptApi = api.injectEndpoints({
 });
 
 export const { useGetLatestEntryExcerptQuery } = entryExcerptApi;
+
+/** Resolves once the excerpt of `personId`, or the error of reading it, is in the cache. */
+export function prefetchEntryExcerpt(personId: string): AppThunk<Promise<unknown>> {
+  return (dispatch) =>
+    dispatch(
+      entryExcerptApi.endpoints.getLatestEntryExcerpt.initiate(personId, { subscribe: false }),
+    );
+}

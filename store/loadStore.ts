@@ -45,10 +45,11 @@ export async function loadStore(
         .concat(api.middleware),
   });
 
-  const { listPeople, listConnections, listGroups, listTags } = networkApi.endpoints;
+  const { listPeople, listConnections, listPositions, listGroups, listTags } = networkApi.endpoints;
   await Promise.all([
     store.dispatch(listPeople.initiate()).unwrap(),
     store.dispatch(listConnections.initiate()).unwrap(),
+    store.dispatch(listPositions.initiate()).unwrap(),
     store.dispatch(listGroups.initiate()).unwrap(),
     store.dispatch(listTags.initiate()).unwrap(),
     store.dispatch(settingsApi.endpoints.getSettings.initiate()).unwrap(),

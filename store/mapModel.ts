@@ -4,9 +4,8 @@ import { buildMapModel } from '../domain/map/buildMapModel';
 import { selectMapFilterResult } from './mapFilter';
 import { selectMapFocus } from './mapFocusSlice';
 import { networkApi } from './networkApi';
-import { selectPositions } from './positionApi';
 import type { RootState } from './rootReducer';
-import { selectGraph, selectGroups } from './selectors';
+import { selectGraph, selectGroups, selectPositions } from './selectors';
 
 export const selectMapModel = createSelector(
   [selectGraph, selectPositions, selectGroups, selectMapFilterResult, selectMapFocus],

@@ -4,7 +4,8 @@ import {
   listPersonSummaries,
   listTags,
 } from '../db/networkRepository';
-import type { ConnectionSummary, Group, PersonSummary, Tag } from '../domain/types';
+import { listPositions } from '../db/positionRepository';
+import type { ConnectionSummary, Group, PersonSummary, Positions, Tag } from '../domain/types';
 import { api, createQueryFn } from './api';
 
 export const networkApi = api.injectEndpoints({
@@ -18,6 +19,11 @@ export const networkApi = api.injectEndpoints({
     listConnections: build.query<ConnectionSummary[], void>({
       queryFn: createQueryFn(listConnectionSummaries),
       providesTags: ['Connections'],
+      structuralSharing: false,
+    }),
+    listPositions: build.query<Positions, void>({
+      queryFn: createQueryFn(listPositions),
+      providesTags: ['Positions'],
       structuralSharing: false,
     }),
     listGroups: build.query<Group[], void>({

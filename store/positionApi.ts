@@ -1,16 +1,17 @@
 import { original, type ThunkDispatch, type UnknownAction } from '@reduxjs/toolkit';
 
-import { listPositions, saveInitialPositions, savePositions } from '../db/positionRepository';
+import { saveInitialPositions, savePositions } from '../db/positionRepository';
 import type { Positions } from '../domain/types';
 import { api, createQueryFn } from './api';
+import { networkApi } from './networkApi';
 import type { AppThunk, RootState } from './rootReducer';
+import { selectPositions } from './selectors';
 
 type MutationLifecycle = {
   dispatch: ThunkDispatch<RootState, unknown, UnknownAction>;
   queryFulfilled: Promise<{ data: Positions }>;
 };
 
-const NO_POSITIONS: Positions = {};
 /** Keeps a mutation's result out of the store, where nothing would ever release it. */
 const UNTRACKED = { track: false };
 
@@ -20,7 +21,7 @@ async function cacheSavedPositions(_: Positions, lifecycle: MutationLifecycle): 
   const result = await lifecycle.queryFulfilled.catch(() => null);
   if (!result) return;
   lifecycle.dispatch(
-    positionApi.util.updateQueryData('listPositions', undefined, (draft) =>
+    networkApi.util.updateQueryData('listPositions', undefined, (draft) =>
       Object.freeze({ ...original(draft), ...result.data }),
     ),
   );
@@ -28,11 +29,6 @@ async function cacheSavedPositions(_: Positions, lifecycle: MutationLifecycle): 
 
 const positionApi = api.injectEndpoints({
   endpoints: (build) => ({
-    listPositions: build.query<Positions, void>({
-      queryFn: createQueryFn(listPositions),
-      providesTags: ['Positions'],
-      structuralSharing: false,
-    }),
     savePositions: build.mutation<Positions, Positions>({
       queryFn: createQueryFn(savePositions),
       onQueryStarted: cacheSavedPositions,
@@ -43,14 +39,6 @@ const positionApi = api.injectEndpoints({
     }),
   }),
 });
-
-export const { useListPositionsQuery } = positionApi;
-
-const selectPositionsResult = positionApi.endpoints.listPositions.select();
-
-export function selectPositions(state: RootState): Positions {
-  return selectPositionsResult(state).data ?? NO_POSITIONS;
-}
 
 /** Saves `positions` and resolves to those that they replaced. */
 export function replacePositions(positions: Positions): AppThunk<Promise<Positions>> {

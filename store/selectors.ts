@@ -2,7 +2,14 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { indexById } from '../domain/collections';
 import { buildGraph } from '../domain/graph/buildGraph';
-import type { ConnectionSummary, Group, PersonSummary, Settings, Tag } from '../domain/types';
+import type {
+  ConnectionSummary,
+  Group,
+  PersonSummary,
+  Positions,
+  Settings,
+  Tag,
+} from '../domain/types';
 import { networkApi } from './networkApi';
 import type { RootState } from './rootReducer';
 import { settingsApi } from './settingsApi';
@@ -20,10 +27,11 @@ function createPreloadedSelector<Data>(endpoint: {
   };
 }
 
-const { listPeople, listConnections, listGroups, listTags } = networkApi.endpoints;
+const { listPeople, listConnections, listPositions, listGroups, listTags } = networkApi.endpoints;
 
 export const selectPeople = createPreloadedSelector<PersonSummary[]>(listPeople);
 export const selectConnections = createPreloadedSelector<ConnectionSummary[]>(listConnections);
+export const selectPositions = createPreloadedSelector<Positions>(listPositions);
 /** Sorted by name. */
 export const selectGroups = createPreloadedSelector<Group[]>(listGroups);
 /** Sorted by name. */

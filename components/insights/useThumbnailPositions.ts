@@ -4,8 +4,9 @@ import type { NetworkAnalysis } from '../../domain/insights/analyzeNetwork';
 import { placeNewPeople } from '../../domain/layout/placeNewPeople';
 import { runLayoutTask } from '../../domain/layout/runLayoutTask';
 import type { Positions } from '../../domain/types';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
-import { useListPositionsQuery } from '../../store/positionApi';
+import { selectPositions } from '../../store/selectors';
 
 /**
  * Returns the saved positions, plus those that the map would give the people who have none. It
@@ -13,12 +14,11 @@ import { useListPositionsQuery } from '../../store/positionApi';
  */
 export function useThumbnailPositions({ graph, clusters }: NetworkAnalysis): Positions {
   const isFocused = useIsScreenFocused();
-  // A skipped query keeps returning its last data.
-  const { data: savedPositions } = useListPositionsQuery(undefined, { skip: !isFocused });
+  const savedPositions = useFocusedSelector(selectPositions);
   const [provisionalPositions, setProvisionalPositions] = useState<Positions | null>(null);
 
   useEffect(() => {
-    if (!isFocused || !savedPositions) return undefined;
+    if (!isFocused) return undefined;
     const areClustersPlaced = clusters.every(({ nodeIndexes }) =>
       nodeIndexes.every((nodeIndex) => graph.nodes[nodeIndex].id in savedPositions),
     );

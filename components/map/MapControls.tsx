@@ -8,6 +8,7 @@ import { MapSearch } from '../recall/MapSearch';
 import { IconButton } from '../ui/IconButton';
 import { MapGuidance } from './MapGuidance';
 import { MapScrim } from './MapScrim';
+import { MeasuredView } from './MeasuredView';
 
 type Props = {
   /** Without matches, only the search and "Add person" are shown. */
@@ -27,9 +28,9 @@ export function MapControls({
 }: Props): ReactNode {
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.ms) + spacing.xs;
   return (
-    <View
+    <MeasuredView
       testID="map-controls"
-      onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
+      onSizeChange={({ height }) => onHeightChange(height)}
       style={[styles.controls, { paddingBottom }]}
     >
       <MapScrim edge="bottom" />
@@ -66,7 +67,7 @@ export function MapControls({
           onPress={() => router.push('/person/new')}
         />
       </View>
-    </View>
+    </MeasuredView>
   );
 }
 

@@ -15,6 +15,7 @@ import { ConnectionBanner } from './ConnectionBanner';
 import { LayoutProgress } from './LayoutProgress';
 import { MapControls } from './MapControls';
 import { MapScrim } from './MapScrim';
+import { MeasuredView } from './MeasuredView';
 import { NoMatchesState } from './NoMatchesState';
 import { PlacementErrorCard } from './PlacementErrorCard';
 import { useAutoPlacement } from './useAutoPlacement';
@@ -66,13 +67,13 @@ export function MapView({ size }: Props): ReactNode {
         <ConnectionBanner sourceName={connectionSource.name} onCancel={clearSelection} />
       )}
       {!focus && !connectionSource && (
-        <View
+        <MeasuredView
           testID="map-filter-bar"
-          onLayout={(event) => reportHeight('filterBar', event.nativeEvent.layout.height)}
+          onSizeChange={({ height }) => reportHeight('filterBar', height)}
         >
           <MapScrim edge="top" />
           <FilterBar onSheetHeightChange={(height) => reportHeight('filterSheet', height)} />
-        </View>
+        </MeasuredView>
       )}
 
       <View style={styles.status}>

@@ -8,8 +8,8 @@ import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
 import { useLatestCallback } from '../../hooks/useLatestCallback';
 import { useAppDispatch } from '../../store/hooks';
 import { selectIsGraphRefreshing } from '../../store/mapModel';
-import { addPositions, selectPositions } from '../../store/positionApi';
-import { selectGraph } from '../../store/selectors';
+import { addPositions } from '../../store/positionApi';
+import { selectGraph, selectPositions } from '../../store/selectors';
 
 type AutoPlacement = {
   /** From 0 to 1 while a placement outlasts its first time slice, otherwise null. */

@@ -8,8 +8,7 @@ import type { MapModel } from '../../domain/map/mapModel';
 import { useDeviceValue } from '../../hooks/useDeviceValue';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
-import { selectPositions } from '../../store/positionApi';
-import { selectGraph } from '../../store/selectors';
+import { selectGraph, selectPositions } from '../../store/selectors';
 import { useToast } from '../ui/ToastHost';
 import { useMovePeople } from './useMovePeople';
 

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { startTransition, useMemo, useState } from 'react';
 
 import { sizes, spacing } from '../../constants/theme';
 import type { MapFrame } from '../../domain/map/framing';
@@ -56,7 +56,11 @@ export function useMapFrame({ width, height }: Size, hasFocus: boolean): FrameSt
   function reportHeight(overlay: Overlay, overlayHeight: number): void {
     // The filter sheet reports 0 when it closes; the others do so only while the screen is hidden.
     if (overlayHeight === 0 && overlay !== 'filterSheet') return;
-    setHeights((current) => ({ ...current, [overlay]: overlayHeight }));
+    const storeHeight = (): void =>
+      setHeights((current) => ({ ...current, [overlay]: overlayHeight }));
+    // A sheet starts to slide in without waiting for the scene to be rebuilt around it.
+    if (overlay === 'filterSheet' || overlay === 'focusSheet') startTransition(storeHeight);
+    else storeHeight();
   }
 
   // A focus unmounts the filter bar, whose sheet then cannot report that it has closed.

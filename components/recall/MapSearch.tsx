@@ -2,6 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { colors, spacing } from '../../constants/theme';
+import { prefetchEntryExcerpt } from '../../store/entryExcerptApi';
+import { useAppDispatch } from '../../store/hooks';
 import { PersonPicker } from '../search/PersonPicker';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
@@ -13,8 +15,16 @@ const PROMPT = 'Who are you meeting?';
 
 /** A button that looks like a search field. It opens the picker and focuses the chosen person. */
 export function MapSearch(): ReactNode {
+  const dispatch = useAppDispatch();
   const [isOpen, setIsOpen] = useState(false);
   const { focusPerson } = useMapFocusActions();
+
+  async function handleSelect(personId: string): Promise<void> {
+    // With its excerpt, the focus sheet opens at its final height and the map is fitted once.
+    await dispatch(prefetchEntryExcerpt(personId));
+    focusPerson(personId);
+  }
+
   return (
     <>
       <Touchable
@@ -37,7 +47,7 @@ export function MapSearch(): ReactNode {
           autoFocus
           title="Find someone"
           placeholder={PROMPT}
-          onSelect={focusPerson}
+          onSelect={handleSelect}
           onClose={() => setIsOpen(false)}
         />
       )}

@@ -47,10 +47,14 @@ export function createSpatialGrid(bounds: Rect): SpatialGrid {
       }
       return null;
     },
-    listOverlaps: (rect) => [
-      ...new Set(
-        listCells(rect).flatMap((cell) => cell.filter((other) => intersectsRect(rect, other))),
-      ),
-    ],
+    listOverlaps(rect) {
+      const overlaps: Rect[] = [];
+      listCells(rect).forEach((cell) =>
+        cell.forEach((other) => {
+          if (intersectsRect(rect, other) && !overlaps.includes(other)) overlaps.push(other);
+        }),
+      );
+      return overlaps;
+    },
   };
 }

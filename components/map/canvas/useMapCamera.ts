@@ -2,6 +2,7 @@ import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import {
   Easing,
   useAnimatedReaction,
+  useReducedMotion,
   useSharedValue,
   withTiming,
   type SharedValue,
@@ -111,6 +112,15 @@ export function useMapCamera(options: Options): { controls: CameraControls; scen
     };
     return { camera, limits, isMoving, finishMove };
   }, [camera, limits, isMoving, glideTo, reportMove]);
+
+  // Without a glide, a scene that is built for the previous camera would never be seen.
+  const isMotionReduced = useReducedMotion();
+  const [previousTarget, setPreviousTarget] = useState(targetCamera);
+  if (isMotionReduced && !isSameCamera(previousTarget, targetCamera)) {
+    setPreviousTarget(targetCamera);
+    setSceneCamera(targetCamera);
+    return { controls, sceneCamera: targetCamera };
+  }
 
   return { controls, sceneCamera };
 }

@@ -1,4 +1,4 @@
-import { useId, type ReactElement, type ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Circle, Defs, Ellipse, RadialGradient, Stop, Svg } from 'react-native-svg';
 
@@ -13,9 +13,11 @@ import { LineLayer } from './LineLayer';
 
 type Props = { bounds: Rect; shapes: Shapes; regions: readonly Region[] };
 
-function renderGradient(id: string, color: string, opacity: number): ReactElement {
+type GlowGradientProps = { id: string; color: string; opacity: number };
+
+function GlowGradient({ id, color, opacity }: GlowGradientProps): ReactNode {
   return (
-    <RadialGradient key={id} id={id}>
+    <RadialGradient id={id}>
       <Stop offset={0.15} stopColor={color} stopOpacity={opacity} />
       <Stop offset={0.62} stopColor={color} stopOpacity={opacity * 0.3} />
       <Stop offset={1} stopColor={color} stopOpacity={0} />
@@ -39,16 +41,22 @@ export function ShapeCanvas({ bounds, shapes, regions }: Props): ReactNode {
     <View aria-hidden style={[styles.canvas, { left: x, top: y }]}>
       <Svg width={width} height={height} viewBox={`${x} ${y} ${width} ${height}`}>
         <Defs>
-          {CLOSENESS_LEVELS.map((level) =>
-            renderGradient(
-              `${idPrefix}glow${level}`,
-              closenessStyles[level].fill,
-              dotStyle.glowOpacity,
-            ),
-          )}
-          {tintColors.map((color, index) =>
-            renderGradient(`${idPrefix}tint${index}`, color, tintStyle.opacity),
-          )}
+          {CLOSENESS_LEVELS.map((level) => (
+            <GlowGradient
+              key={level}
+              id={`${idPrefix}glow${level}`}
+              color={closenessStyles[level].fill}
+              opacity={dotStyle.glowOpacity}
+            />
+          ))}
+          {tintColors.map((color, index) => (
+            <GlowGradient
+              key={index}
+              id={`${idPrefix}tint${index}`}
+              color={color}
+              opacity={tintStyle.opacity}
+            />
+          ))}
         </Defs>
         {regions.map((region) => (
           <Ellipse

@@ -8,7 +8,7 @@ type TextVariant = keyof typeof textStyles;
 type Props = TextProps & {
   variant?: TextVariant;
   color?: string;
-  align?: 'left' | 'center' | 'right';
+  align?: keyof typeof alignmentStyles;
 };
 
 /** Titles are large already; at 200% they would leave no room for the content. */
@@ -31,11 +31,17 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
-      style={[textStyles[variant], { textAlign: align }, color !== undefined && { color }, style]}
+      style={[textStyles[variant], alignmentStyles[align], color !== undefined && { color }, style]}
       {...textProps}
     />
   );
 }
+
+const alignmentStyles = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
 
 function createSerifStyle(fontSize: number, lineHeight: number): TextStyle {
   return {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import type { PersonIdentity } from '../../db/contactRepository';
 import { toContactIdentity, type ContactIdentity } from '../../domain/contacts/contactIdentity';
-import { buildContactIndex, hasMatch, listMatchKeys } from '../../domain/contacts/contactIndex';
+import { buildContactIndex, hasMatch } from '../../domain/contacts/contactIndex';
 import { useServices } from '../../hooks/useServices';
 import { canReadContacts } from '../../services/contactsProvider';
 import { useLazyListPersonIdentitiesQuery } from '../../store/contactApi';
@@ -26,7 +26,7 @@ export function CopyFromContactsButton({ personId, onPick }: Props): ReactNode {
   async function findDuplicate(identity: ContactIdentity): Promise<PersonIdentity | undefined> {
     const index = buildContactIndex([identity]);
     const people = await listPersonIdentities().unwrap();
-    const matches = people.filter((person) => hasMatch(index, listMatchKeys(person)));
+    const matches = people.filter((person) => hasMatch(index, person));
     return matches.some(({ id }) => id === personId) ? undefined : matches[0];
   }
 

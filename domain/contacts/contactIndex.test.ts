@@ -1,4 +1,4 @@
-import { buildContactIndex, hasMatch, listMatchKeys } from './contactIndex';
+import { buildContactIndex, hasMatch } from './contactIndex';
 
 const index = buildContactIndex([
   { name: 'Zoë Adler', phone: '+1 202 555 0143', email: 'zoe@studio.example', contactRef: '7' },
@@ -17,12 +17,12 @@ it.each([
   { ...SAME_NAME, ...SAME_PHONE },
   { ...SAME_NAME, ...SAME_EMAIL },
 ])('matches a contact that shares %j', (sharedValues) => {
-  expect(hasMatch(index, listMatchKeys({ ...OTHER_CONTACT, ...sharedValues }))).toBe(true);
+  expect(hasMatch(index, { ...OTHER_CONTACT, ...sharedValues })).toBe(true);
 });
 
 it.each([SAME_ID, SAME_NAME, { ...SAME_PHONE, ...SAME_EMAIL }])(
   'does not match a contact that shares only %j',
   (sharedValues) => {
-    expect(hasMatch(index, listMatchKeys({ ...OTHER_CONTACT, ...sharedValues }))).toBe(false);
+    expect(hasMatch(index, { ...OTHER_CONTACT, ...sharedValues })).toBe(false);
   },
 );

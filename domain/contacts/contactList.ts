@@ -6,7 +6,7 @@ import {
   type ContactIdentity,
   type DeviceContact,
 } from './contactIdentity';
-import { buildContactIndex, hasMatch, listMatchKeys } from './contactIndex';
+import { buildContactIndex, hasMatch } from './contactIndex';
 
 export type ListedContact = {
   id: string;
@@ -15,14 +15,13 @@ export type ListedContact = {
   company: string | null;
   /** The normalized name, followed by the normalized company. */
   searchText: string;
-  matchKeys: string[];
 };
 
 function toListedContact(contact: DeviceContact): ListedContact {
   const identity = toContactIdentity(contact);
   const company = cleanContactText(contact.company);
   const searchText = normalizeSearchText(`${identity.name}\n${company ?? ''}`);
-  return { id: contact.id, identity, company, searchText, matchKeys: listMatchKeys(identity) };
+  return { id: contact.id, identity, company, searchText };
 }
 
 /** Compares code units: a collator would make a native call for each of 60,000 comparisons. */
@@ -50,6 +49,6 @@ export function findImportedContactIds(
   people: readonly ContactIdentity[],
 ): Set<string> {
   const index = buildContactIndex(people);
-  const importedContacts = contacts.filter(({ matchKeys }) => hasMatch(index, matchKeys));
+  const importedContacts = contacts.filter(({ identity }) => hasMatch(index, identity));
   return new Set(importedContacts.map(({ id }) => id));
 }

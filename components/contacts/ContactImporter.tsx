@@ -103,7 +103,7 @@ export function ContactImporter({ contacts, people, limitedAccessAction }: Props
             contact={contact}
             isImported={importedIds.has(contact.id)}
             isSelected={selectedIds.has(contact.id)}
-            onChange={(isSelected) => setSelected([contact.id], isSelected)}
+            onSelectionChange={setSelected}
           />
         )}
         ItemSeparatorComponent={Divider}

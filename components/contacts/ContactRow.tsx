@@ -13,7 +13,7 @@ type Props = {
   contact: ListedContact;
   isImported: boolean;
   isSelected: boolean;
-  onChange(isSelected: boolean): void;
+  onSelectionChange(contactIds: string[], isSelected: boolean): void;
 };
 
 const AVATAR_SIZE = 40;
@@ -24,7 +24,12 @@ function describeContact({ company, identity }: ListedContact): string {
     .join(' · ');
 }
 
-export function ContactRow({ contact, isImported, isSelected, onChange }: Props): ReactNode {
+export function ContactRow({
+  contact,
+  isImported,
+  isSelected,
+  onSelectionChange,
+}: Props): ReactNode {
   const isChecked = isSelected && !isImported;
   const rowProps = {
     title: contact.identity.name,
@@ -49,7 +54,7 @@ export function ContactRow({ contact, isImported, isSelected, onChange }: Props)
       role="checkbox"
       aria-checked={isChecked}
       trailing={<SelectionIndicator role="checkbox" isSelected={isChecked} />}
-      onPress={() => onChange(!isChecked)}
+      onPress={() => onSelectionChange([contact.id], !isChecked)}
       {...rowProps}
     />
   );

@@ -17,8 +17,8 @@ type Props = {
   person: PersonSummary;
   initialNote: string;
   autoFocus: boolean;
-  onChangeNote(note: string): void;
-  onRemove(): void;
+  onChangeNote(personId: string, note: string): void;
+  onRemove(personId: string): void;
 };
 
 const AVATAR_SIZE = 32;
@@ -36,11 +36,11 @@ export function AttendeeCard({
 
   function handleChangeNote(note: string): void {
     noteRef.current = note;
-    onChangeNote(note);
+    onChangeNote(person.id, note);
   }
 
   function handleRemovePress(): void {
-    if (noteRef.current.trim() === '') onRemove();
+    if (noteRef.current.trim() === '') onRemove(person.id);
     else setIsConfirming(true);
   }
 
@@ -75,7 +75,7 @@ export function AttendeeCard({
           title={`Remove ${firstName} from this entry?`}
           message={`Your note about ${firstName} for this day is deleted too. They stay on your map.`}
           confirmLabel="Remove"
-          onConfirm={onRemove}
+          onConfirm={() => onRemove(person.id)}
           onCancel={() => setIsConfirming(false)}
         />
       )}

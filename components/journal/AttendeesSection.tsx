@@ -36,9 +36,17 @@ export function AttendeesSection({ draft, requestedPersonId }: Props): ReactNode
     setIsPickerOpen(true);
   }
 
-  async function handlePickerConfirm(personIds: string[]): Promise<void> {
+  function handlePickerConfirm(personIds: string[]): void {
     setFocusRequest({ personId: personIds.length === 1 ? personIds[0] : undefined, revision });
     updateAttendees((content) => addAttendees(content, personIds));
+  }
+
+  function handleChangeNote(personId: string, note: string): void {
+    updateText((content) => setAttendeeNote(content, personId, note));
+  }
+
+  function handleRemove(personId: string): void {
+    updateAttendees((content) => removeAttendee(content, personId));
   }
 
   return (
@@ -56,10 +64,8 @@ export function AttendeesSection({ draft, requestedPersonId }: Props): ReactNode
               person={person}
               initialNote={note}
               autoFocus={personId === autoFocusPersonId}
-              onChangeNote={(text) =>
-                updateText((content) => setAttendeeNote(content, personId, text))
-              }
-              onRemove={() => updateAttendees((content) => removeAttendee(content, personId))}
+              onChangeNote={handleChangeNote}
+              onRemove={handleRemove}
             />
           )
         );

@@ -30,7 +30,7 @@ export function PathStepList({ graph, path }: Props): ReactNode {
   return (
     <SheetList
       data={mutualNeighbors}
-      renderItem={({ item }) => <PersonRow person={item} onPress={() => focusPerson(item.id)} />}
+      renderItem={({ item }) => <PersonRow person={item} onPress={focusPerson} />}
       ListHeaderComponent={
         <>
           <PathStep sentence={sentences[0]} />

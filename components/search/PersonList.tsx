@@ -50,7 +50,7 @@ export function PersonList({
           person={person}
           searchTerms={search.terms}
           isSelected={selectedIds?.has(person.id)}
-          onPress={() => onPersonPress(person.id)}
+          onPress={onPersonPress}
         />
       )}
       ItemSeparatorComponent={Divider}

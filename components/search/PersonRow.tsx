@@ -12,7 +12,7 @@ import { PersonSnippetText } from './PersonSnippetText';
 
 type Props = {
   person: PersonSummary;
-  onPress(): unknown;
+  onPress(personId: string): unknown;
   /** If the name lacks one of these, a snippet replaces the groups and tags. */
   searchTerms?: readonly string[];
   /** Makes the row a checkbox. */
@@ -50,7 +50,7 @@ export function PersonRow({ person, onPress, searchTerms = [], isSelected }: Pro
           )}
         </>
       }
-      onPress={onPress}
+      onPress={() => onPress(person.id)}
     />
   );
 }

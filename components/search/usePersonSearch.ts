@@ -24,6 +24,11 @@ export function usePersonSearch(people: readonly PersonSummary[], query: string)
   const { data, isError, refetch } = useSearchPeopleQuery(
     isScreenFocused ? splitSearchQuery(query) : skipToken,
   );
-  const results = useMemo(() => (data ? rankPeople(people, data) : people), [people, data]);
-  return { results, terms: data?.terms ?? NO_TERMS, isError, refetch };
+  // The result of a blank query is ignored, so that its arrival does not render the rows again.
+  const matches = data !== undefined && data.terms.length > 0 ? data : null;
+  const results = useMemo(
+    () => (matches ? rankPeople(people, matches) : people),
+    [people, matches],
+  );
+  return { results, terms: matches?.terms ?? NO_TERMS, isError, refetch };
 }

@@ -10,20 +10,22 @@ export function usePickerSubmit<Value>(
 ): PickerSubmit<Value> {
   const [writeError, setWriteError] = useState<unknown>(null);
   // `Touchable` guards one control; this also ignores a second row pressed in the meantime.
-  const isPendingRef = useRef(false);
+  const isSubmittedRef = useRef(false);
 
   async function submitValue(value: Value): Promise<void> {
-    if (isPendingRef.current) return;
-    isPendingRef.current = true;
+    if (isSubmittedRef.current) return;
+    isSubmittedRef.current = true;
     // After `onSubmit`, this would blur an input that `onSubmit` has focused.
     Keyboard.dismiss();
     try {
-      await onSubmit(value);
+      const result = onSubmit(value);
+      // A synchronous `onSubmit` is batched with `onClose`, so the open list does not render again.
+      if (result instanceof Promise) await result;
       onClose();
     } catch (error) {
       setWriteError(error);
+      isSubmittedRef.current = false;
     }
-    isPendingRef.current = false;
   }
 
   return { submitValue, writeError };

@@ -23,10 +23,14 @@ export function useEntrySummaries(terms: string[]): EntrySummaries {
   if (range.searchKey !== searchKey) setRange({ searchKey, limit: INITIAL_LIMIT });
 
   const { limit } = range;
+  const isFocused = useIsScreenFocused();
+  // The first result loads regardless of focus, so that a preloaded tab opens with its entries.
+  const [hasLoaded, setHasLoaded] = useState(false);
   const { data, isError, refetch } = useListEntrySummariesQuery(
     { terms, limit },
-    { skip: !useIsScreenFocused() },
+    { skip: hasLoaded && !isFocused },
   );
+  if (data !== undefined && !hasLoaded) setHasLoaded(true);
 
   return {
     entries: isError ? undefined : data?.entries,

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useMemo, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
@@ -19,11 +19,14 @@ type Props = { personId: string };
 
 /** A longer list continues on a virtualized screen of its own. */
 const MAX_INLINE_ROW_COUNT = 10;
+/** Later rows are below the first screenful, and mount in a background render. */
+const INITIAL_ROW_COUNT = 2;
 
 export function ConnectionsSection({ personId }: Props): ReactNode {
   const person = useAppSelector(selectPeopleById).get(personId);
   const graph = useAppSelector(selectGraph);
   const neighbors = useMemo(() => listNeighbors(graph, personId), [graph, personId]);
+  const rowCount = useDeferredValue(MAX_INLINE_ROW_COUNT, INITIAL_ROW_COUNT);
   if (person === undefined) return null;
 
   return (
@@ -39,7 +42,7 @@ export function ConnectionsSection({ personId }: Props): ReactNode {
           <View style={styles.radialMap}>
             <RadialMap personId={personId} />
           </View>
-          {neighbors.slice(0, MAX_INLINE_ROW_COUNT).map(({ person: neighbor, connection }) => (
+          {neighbors.slice(0, rowCount).map(({ person: neighbor, connection }) => (
             <ConnectionRow
               key={connection.id}
               connection={connection}

@@ -13,6 +13,7 @@ import { LastDiscussed } from '../../recall/LastDiscussed';
 import { BottomBar } from '../../ui/BottomBar';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { Deferred } from '../../ui/Deferred';
 import { IconButton } from '../../ui/IconButton';
 import { QueryFallback } from '../../ui/QueryFallback';
 import { Screen } from '../../ui/Screen';
@@ -79,14 +80,14 @@ export function PersonDetailScreen({ personId }: Props): ReactNode {
         </Card>
         <ConnectionsSection personId={personId} />
         {profile ? (
-          <>
+          <Deferred>
             <DetailsSection profile={profile} />
             <NotesSection
               notes={profile.notes}
               onEdit={() => router.push(`${editPath}?focusNotes=1`)}
             />
             <PersonTimeline personId={personId} />
-          </>
+          </Deferred>
         ) : (
           <QueryFallback query={profileQuery} />
         )}

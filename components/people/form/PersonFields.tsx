@@ -7,6 +7,7 @@ import { GroupSelector } from '../../categories/GroupSelector';
 import { TagSelector } from '../../categories/TagSelector';
 import { CopyFromContactsButton } from '../../contacts/CopyFromContactsButton';
 import { FieldValueInput } from '../../fields/FieldValueInput';
+import { Deferred } from '../../ui/Deferred';
 import { LongTextEditor } from '../../ui/LongTextEditor';
 import { TextField } from '../../ui/TextField';
 import { ClosenessSelector } from './ClosenessSelector';
@@ -64,58 +65,60 @@ export function PersonFields({
         onChange={(groupIds) => updateValues({ groupIds })}
       />
       <TagSelector selectedIds={values.tagIds} onChange={(tagIds) => updateValues({ tagIds })} />
-      {fieldDefs.map((field) => (
-        <FieldValueInput
-          key={field.id}
-          ref={registerInput(`fieldTexts.${field.id}`)}
-          field={field}
-          text={values.fieldTexts[field.id] ?? ''}
-          errorMessage={errors.fieldTexts?.[field.id]}
-          onChangeText={(text) =>
-            updateValues({ fieldTexts: { ...values.fieldTexts, [field.id]: text } })
-          }
+      <Deferred>
+        {fieldDefs.map((field) => (
+          <FieldValueInput
+            key={field.id}
+            ref={registerInput(`fieldTexts.${field.id}`)}
+            field={field}
+            text={values.fieldTexts[field.id] ?? ''}
+            errorMessage={errors.fieldTexts?.[field.id]}
+            onChangeText={(text) =>
+              updateValues({ fieldTexts: { ...values.fieldTexts, [field.id]: text } })
+            }
+          />
+        ))}
+        <LongTextEditor
+          variant="boxed"
+          label="Notes"
+          placeholder="Anything worth remembering"
+          autoFocus={shouldFocusNotes}
+          initialText={form.initialNotes}
+          onChangeText={form.setNotes}
         />
-      ))}
-      <LongTextEditor
-        variant="boxed"
-        label="Notes"
-        placeholder="Anything worth remembering"
-        autoFocus={shouldFocusNotes}
-        initialText={form.initialNotes}
-        onChangeText={form.setNotes}
-      />
-      <TextField
-        label="Phone"
-        inputMode="tel"
-        value={values.phone}
-        onChangeText={(phone) => updateValues({ phone })}
-      />
-      <TextField
-        ref={registerInput('email')}
-        label="E-mail"
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        value={values.email}
-        errorMessage={errors.email}
-        onChangeText={(email) => updateValues({ email })}
-      />
-      <CopyFromContactsButton personId={personId} onPick={handleContactPicked} />
-      <OverdueModeSelector
-        mode={values.overdueMode}
-        onChange={(overdueMode) => updateValues({ overdueMode })}
-      />
-      {values.overdueMode === 'custom' && (
         <TextField
-          ref={registerInput('overdueDaysText')}
-          label="Days between meetings"
-          inputMode="numeric"
-          autoFocus={values.overdueDaysText === ''}
-          value={values.overdueDaysText}
-          errorMessage={errors.overdueDaysText}
-          onChangeText={(overdueDaysText) => updateValues({ overdueDaysText })}
+          label="Phone"
+          inputMode="tel"
+          value={values.phone}
+          onChangeText={(phone) => updateValues({ phone })}
         />
-      )}
+        <TextField
+          ref={registerInput('email')}
+          label="E-mail"
+          inputMode="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          value={values.email}
+          errorMessage={errors.email}
+          onChangeText={(email) => updateValues({ email })}
+        />
+        <CopyFromContactsButton personId={personId} onPick={handleContactPicked} />
+        <OverdueModeSelector
+          mode={values.overdueMode}
+          onChange={(overdueMode) => updateValues({ overdueMode })}
+        />
+        {values.overdueMode === 'custom' && (
+          <TextField
+            ref={registerInput('overdueDaysText')}
+            label="Days between meetings"
+            inputMode="numeric"
+            autoFocus={values.overdueDaysText === ''}
+            value={values.overdueDaysText}
+            errorMessage={errors.overdueDaysText}
+            onChangeText={(overdueDaysText) => updateValues({ overdueDaysText })}
+          />
+        )}
+      </Deferred>
     </>
   );
 }

@@ -50,7 +50,7 @@ export function usePersonForm(
 
   const formik = useFormik<PersonFormValues>({
     initialValues,
-    validationSchema: createPersonFormSchema(fieldContext),
+    validationSchema: () => createPersonFormSchema(fieldContext),
     onSubmit: handleSubmit,
   });
 

@@ -27,6 +27,7 @@ import { ContactListHeading } from './ContactListHeading';
 import { ContactRow } from './ContactRow';
 import { ImportResultNotice } from './ImportResultNotice';
 import { ImportSheet } from './ImportSheet';
+import { useDebouncedQuery } from './useDebouncedQuery';
 
 type Props = {
   contacts: readonly ListedContact[];
@@ -38,7 +39,7 @@ type Props = {
 /** Stays open after an import, with the search and selection cleared for the next batch. */
 export function ContactImporter({ contacts, people, limitedAccessAction }: Props): ReactNode {
   const placeholder = useSearchPlaceholder('Name or company');
-  const [query, setQuery] = useState('');
+  const { typedText, query, handleChangeText, replaceQuery } = useDebouncedQuery();
   const [isConfirming, setIsConfirming] = useState(false);
   const [importResults, setImportResults] = useState<ContactImportResult[]>([]);
   const { selectedIds, setSelected, clearSelection } = useIdSelection();
@@ -54,14 +55,14 @@ export function ContactImporter({ contacts, people, limitedAccessAction }: Props
   const isSearching = query.trim() !== '';
 
   function handleCompanySelected({ name, contactIds }: Company): void {
-    setQuery(name);
+    replaceQuery(name);
     setSelected(contactIds, true);
   }
 
   function handleImported(result: ContactImportResult): void {
     setImportResults([...importResults, result]);
     setIsConfirming(false);
-    setQuery('');
+    replaceQuery('');
     clearSelection();
   }
 
@@ -96,7 +97,7 @@ export function ContactImporter({ contacts, people, limitedAccessAction }: Props
     <>
       <ScreenList
         data={results}
-        scrollResetKey={`${importResults.length}:${query}`}
+        scrollResetKey={`${importResults.length}:${typedText}`}
         keyExtractor={(contact) => contact.id}
         renderItem={({ item: contact }) => (
           <ContactRow
@@ -117,7 +118,7 @@ export function ContactImporter({ contacts, people, limitedAccessAction }: Props
         }
       />
       <BottomBar>
-        <SearchField placeholder={placeholder} value={query} onChangeText={setQuery} />
+        <SearchField placeholder={placeholder} value={typedText} onChangeText={handleChangeText} />
         {selectedCount === 0 && latestResult ? (
           <Button variant="secondary" label="Done" onPress={router.back} style={styles.button} />
         ) : (

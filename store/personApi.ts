@@ -7,6 +7,7 @@ import {
 } from '../db/personRepository';
 import type { PersonProfile } from '../domain/people/personProfile';
 import { api, createQueryFn } from './api';
+import type { AppThunk } from './rootReducer';
 
 const personApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -35,3 +36,9 @@ export const {
   useCreatePersonMutation,
   useDeletePersonMutation,
 } = personApi;
+
+/** Resolves once the profile of `personId`, or the error of reading it, is in the cache. */
+export function prefetchPersonProfile(personId: string): AppThunk<Promise<unknown>> {
+  return (dispatch) =>
+    dispatch(personApi.endpoints.getPersonProfile.initiate(personId, { subscribe: false }));
+}

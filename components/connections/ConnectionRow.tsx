@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../constants/theme';
 import { describeConnection } from '../../domain/connections/connectionSentence';
 import type { ConnectionSummary, PersonSummary } from '../../domain/types';
-import { openPerson } from '../people/openPerson';
+import { useOpenPerson } from '../people/useOpenPerson';
 import { Avatar } from '../ui/Avatar';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';
@@ -14,6 +14,7 @@ type Props = { connection: ConnectionSummary; person: PersonSummary; neighbor: P
 
 /** One connection of `person`. The row opens `neighbor`; its button edits the connection. */
 export function ConnectionRow({ connection, person, neighbor }: Props): ReactNode {
+  const openPerson = useOpenPerson();
   return (
     <View style={styles.container}>
       <View style={styles.row}>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { PersonIdentity } from '../../db/contactRepository';
 import { useServices } from '../../hooks/useServices';
-import { openPerson } from '../people/openPerson';
+import { useOpenPerson } from '../people/useOpenPerson';
 import { InlineError } from '../ui/InlineError';
 import { Notice } from '../ui/Notice';
 
@@ -13,6 +13,7 @@ export type CopyFailure =
 type Props = { failure: CopyFailure };
 
 export function CopyFailureNotice({ failure }: Props): ReactNode {
+  const openPerson = useOpenPerson();
   const { contactsProvider } = useServices();
 
   switch (failure.reason) {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../constants/theme';
 import { getFirstName } from '../../domain/names';
 import type { PersonSummary } from '../../domain/types';
-import { openPerson } from '../people/openPerson';
+import { useOpenPerson } from '../people/useOpenPerson';
 import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
 import { Card } from '../ui/Card';
@@ -30,6 +30,7 @@ export function AttendeeCard({
   onChangeNote,
   onRemove,
 }: Props): ReactNode {
+  const openPerson = useOpenPerson();
   const noteRef = useRef(initialNote);
   const [isConfirming, setIsConfirming] = useState(false);
   const firstName = getFirstName(person.name);

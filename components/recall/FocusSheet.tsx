@@ -6,7 +6,7 @@ import { getFirstName } from '../../domain/names';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useToday } from '../../hooks/useToday';
 import { selectGraph } from '../../store/selectors';
-import { openPerson } from '../people/openPerson';
+import { useOpenPerson } from '../people/useOpenPerson';
 import { PersonPicker } from '../search/PersonPicker';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
@@ -29,6 +29,7 @@ type Props = {
 const MAX_HEIGHT_RATIO = 0.74;
 
 export function FocusSheet({ personId, onHeightChange }: Props): ReactNode {
+  const openPerson = useOpenPerson();
   const today = useToday();
   const person = useFocusedPerson(personId);
   const graph = useFocusedSelector(selectGraph);

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../../constants/theme';
@@ -8,7 +8,7 @@ import { computeRadialLayout } from '../../domain/recall/computeRadialLayout';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { selectGraph } from '../../store/selectors';
 import { GraphDrawing } from '../map/GraphDrawing';
-import { openPerson } from '../people/openPerson';
+import { useOpenPerson } from '../people/useOpenPerson';
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
 import { buildRadialDrawing } from './buildRadialDrawing';
@@ -22,8 +22,10 @@ const UNNAMED_DOT_SCALE = 0.34;
  * so put a list of the connections beside it.
  */
 export function RadialMap({ personId }: Props): ReactNode {
+  const openPerson = useOpenPerson();
   const [width, setWidth] = useState(0);
-  const graph = useFocusedSelector(selectGraph);
+  // After a save, the text of the screen updates first and the drawing follows.
+  const graph = useDeferredValue(useFocusedSelector(selectGraph));
   const neighbors = useMemo(() => listNeighbors(graph, personId), [graph, personId]);
   const nodeIndex = graph.nodeIndexById.get(personId);
   if (nodeIndex === undefined) return null;

@@ -15,7 +15,7 @@ import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { ScreenScrollView } from '../../ui/ScreenScrollView';
 import { SearchField } from '../../ui/SearchField';
-import { openPerson } from '../openPerson';
+import { useOpenPerson } from '../useOpenPerson';
 import { PeopleHeader } from './PeopleHeader';
 
 type Props = { shouldFocusSearch: boolean; onSearchFocused(): void };
@@ -24,6 +24,7 @@ const ADD_ACTION = { label: 'Add person', onPress: () => router.push('/person/ne
 const IMPORT_ACTION = { label: 'Import from Contacts', onPress: () => router.push('/import') };
 
 export function PeopleScreen({ shouldFocusSearch, onSearchFocused }: Props): ReactNode {
+  const openPerson = useOpenPerson();
   const people = useFocusedSelector(selectSortedPeople);
   const isScreenFocused = useIsScreenFocused();
   const placeholder = useSearchPlaceholder('Names, tags, notes');

@@ -26,14 +26,22 @@ type LabelInput = {
 };
 
 const MAX_LABEL_COUNT = 90;
-const MAX_EXHAUSTIVE_DOT_COUNT = 48;
+const MAX_SEARCHED_DOT_COUNT = 48;
+const MAX_FAILED_SEARCH_COUNT = 2;
 const PRIORITY_NAME_COUNT = 6;
-const SECONDARY_NAME_OPTIONS: NameOptions = { isExhaustive: false, priorityCount: 0 };
+const SECONDARY_NAME_OPTIONS: NameOptions = { maxFailedSearchCount: 0, priorityCount: 0 };
 const LABEL_MARGIN = 2;
 /** Covering a dimmed dot counts as much as covering this many raster cells of a line. */
 const DIMMED_DOT_WEIGHT = 2;
 /** With fewer square points per dot in view, names of dimmed people are left out. */
 const MIN_AREA_PER_DOT_FOR_DIMMED_NAMES = 5500;
+
+/** A failed search costs as much as placing many names, so only a focus searches for every name. */
+function getMaxFailedSearchCount(dotsInView: readonly Dot[]): number {
+  if (dotsInView.length > MAX_SEARCHED_DOT_COUNT) return 0;
+  const hasFocus = dotsInView.some((dot) => dot.emphasis === 'highlighted');
+  return hasFocus ? dotsInView.length : MAX_FAILED_SEARCH_COUNT;
+}
 
 /** Places labels by priority, clear of each other. Only the first names may cover undimmed dots. */
 export function placeLabels(input: LabelInput): Label[] {
@@ -76,7 +84,7 @@ export function placeLabels(input: LabelInput): Label[] {
   if (!isOverview) addGroupNames();
 
   addNames(dotsInView, {
-    isExhaustive: dotsInView.length <= MAX_EXHAUSTIVE_DOT_COUNT,
+    maxFailedSearchCount: getMaxFailedSearchCount(dotsInView),
     // In an overview, a name on top of several dots would belong to none of them.
     priorityCount: isOverview ? 0 : PRIORITY_NAME_COUNT,
   });

@@ -15,8 +15,11 @@ import { getShortName } from './shortenNames';
 type Placement = { dot: Dot; choice: Choice<Side> };
 
 export type NameOptions = {
-  /** Whether a name without a free side displaces others, overlaps rims of dots or is truncated. */
-  isExhaustive: boolean;
+  /**
+   * A name without a free side displaces others, until that search has failed this many times.
+   * The names for which it failed then overlap rims of dots or are truncated.
+   */
+  maxFailedSearchCount: number;
   /** This many of the first names cover small dots if they have no free side. */
   priorityCount: number;
 };
@@ -43,11 +46,10 @@ export function placeNames(
   dots: readonly Dot[],
   space: LabelSpace,
   textScale: number,
-  { isExhaustive, priorityCount }: NameOptions,
+  { maxFailedSearchCount, priorityCount }: NameOptions,
 ): Label[] {
   const { occupied, raster } = space;
-  const sides = isExhaustive ? ALL_SIDES : MAIN_SIDES;
-  const maxDepth = isExhaustive ? MAX_DISPLACEMENT_DEPTH : 0;
+  const sides = maxFailedSearchCount > 0 ? ALL_SIDES : MAIN_SIDES;
   const placements = new Map<Rect, Placement>();
   const priorityDots = dots.slice(0, priorityCount);
 
@@ -115,7 +117,7 @@ export function placeNames(
     return [shortenedDot.name, truncatedName].some((text) => {
       const size = measureLabel('name', text, textScale);
       return (
-        tryPlacingName(shortenedDot, size, maxDepth) ||
+        tryPlacingName(shortenedDot, size, MAX_DISPLACEMENT_DEPTH) ||
         tryCoveringDots(shortenedDot, size, MAX_RIM_AREA)
       );
     });
@@ -125,11 +127,12 @@ export function placeNames(
   dots.forEach((dot) => {
     if (dot.name === '') return;
     const size = measureLabel('name', dot.name, textScale);
+    const maxDepth = unplacedDots.length < maxFailedSearchCount ? MAX_DISPLACEMENT_DEPTH : 0;
     const isPlaced =
       tryPlacingName(dot, size, maxDepth) ||
       (priorityDots.includes(dot) && tryCoveringDots(dot, size, Infinity));
     if (!isPlaced) unplacedDots.push(dot);
   });
-  if (isExhaustive) unplacedDots.forEach(tryShorteningName);
+  unplacedDots.slice(0, maxFailedSearchCount).forEach(tryShorteningName);
   return Array.from(placements.values(), toLabel);
 }

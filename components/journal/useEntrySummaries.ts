@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 
 import type { EntrySummary } from '../../domain/journal/journalRows';
 import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
@@ -26,9 +26,11 @@ export function useEntrySummaries(terms: string[]): EntrySummaries {
   const isFocused = useIsScreenFocused();
   // The first result loads regardless of focus, so that a preloaded tab opens with its entries.
   const [hasLoaded, setHasLoaded] = useState(false);
+  // A skipped query keeps only data that has been committed, so skipping starts one render later.
+  const canSkip = useDeferredValue(hasLoaded);
   const { data, isError, refetch } = useListEntrySummariesQuery(
     { terms, limit },
-    { skip: hasLoaded && !isFocused },
+    { skip: canSkip && !isFocused },
   );
   if (data !== undefined && !hasLoaded) setHasLoaded(true);
 

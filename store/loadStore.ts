@@ -43,6 +43,8 @@ export async function loadStore(
       })
         .prepend(listeners.middleware)
         .concat(api.middleware),
+    // By default a query's result waits for the next animation frame before it is rendered.
+    enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });
 
   const { listPeople, listConnections, listPositions, listGroups, listTags } = networkApi.endpoints;

@@ -11,8 +11,8 @@ export const selectMapModel = createSelector(
   [selectGraph, selectPositions, selectGroups, selectMapFilterResult, selectMapFocus],
   (graph, positions, groups, { visibilities }, focus) =>
     buildMapModel({ graph, positions, groups, visibilities, focus }),
-  // The default memoizer would keep earlier models alive.
-  { memoize: lruMemoize },
+  // Keeps the unfocused model through a focus and a path. The default would keep every model alive.
+  { memoize: lruMemoize, memoizeOptions: { maxSize: 3 } },
 );
 
 const selectPeopleResult = networkApi.endpoints.listPeople.select();

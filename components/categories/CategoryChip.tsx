@@ -4,9 +4,14 @@ import { formatCategoryName, type Category } from '../../domain/categories/categ
 import { formatPersonCount } from '../../domain/formatting';
 import { Chip } from '../ui/Chip';
 
-type Props = { category: Category; isSelected: boolean; showsCount?: boolean; onPress(): void };
+type Props = {
+  category: Category;
+  isSelected: boolean;
+  showsCount?: boolean;
+  onPress(category: Category): void;
+};
 
-export function CategoryChip({ category, showsCount, ...chipProps }: Props): ReactNode {
+export function CategoryChip({ category, showsCount, onPress, ...chipProps }: Props): ReactNode {
   const label = formatCategoryName(category);
   const memberCount = category.members.length;
   return (
@@ -16,6 +21,7 @@ export function CategoryChip({ category, showsCount, ...chipProps }: Props): Rea
       accessibilityLabel={showsCount ? `${label}, ${formatPersonCount(memberCount)}` : label}
       count={showsCount ? memberCount : undefined}
       swatchColor={category.color}
+      onPress={() => onPress(category)}
       {...chipProps}
     />
   );

@@ -2,9 +2,14 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { pickLargestCategories, type CategoryKind } from '../../domain/categories/category';
+import {
+  pickLargestCategories,
+  type Category,
+  type CategoryKind,
+} from '../../domain/categories/category';
 import { toggleValue } from '../../domain/collections';
 import { formatInteger } from '../../domain/formatting';
+import { useLatestCallback } from '../../hooks/useLatestCallback';
 import { selectCategoriesByKind } from '../../store/categorySelectors';
 import { useAppSelector } from '../../store/hooks';
 import { Chip } from '../ui/Chip';
@@ -50,10 +55,11 @@ export function CategoryChipSection({
     onChange(toggleValue(selectedIds, categoryId));
   }
 
-  function handleChipPress(categoryId: string): void {
-    setPressedIds([...pressedIds, categoryId]);
-    handleToggle(categoryId);
-  }
+  // With a constant handler, only the chip that changed is rendered again.
+  const handleChipPress = useLatestCallback(({ id }: Category) => {
+    setPressedIds([...pressedIds, id]);
+    handleToggle(id);
+  });
 
   return (
     <Section title={title} style={styles.section}>
@@ -64,7 +70,7 @@ export function CategoryChipSection({
             category={category}
             showsCount={showsCounts}
             isSelected={selectedIds.includes(category.id)}
-            onPress={() => handleChipPress(category.id)}
+            onPress={handleChipPress}
           />
         ))}
         {visibleCategories.length < categories.length && (

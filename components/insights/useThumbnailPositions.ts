@@ -17,19 +17,23 @@ export function useThumbnailPositions({ graph, clusters }: NetworkAnalysis): Pos
   const savedPositions = useFocusedSelector(selectPositions);
   const [provisionalPositions, setProvisionalPositions] = useState<Positions | null>(null);
 
+  const areClustersPlaced = useMemo(
+    () =>
+      clusters.every(({ nodeIndexes }) =>
+        nodeIndexes.every((nodeIndex) => graph.nodes[nodeIndex].id in savedPositions),
+      ),
+    [graph, clusters, savedPositions],
+  );
+
   useEffect(() => {
-    if (!isFocused) return undefined;
-    const areClustersPlaced = clusters.every(({ nodeIndexes }) =>
-      nodeIndexes.every((nodeIndex) => graph.nodes[nodeIndex].id in savedPositions),
-    );
-    if (areClustersPlaced) return undefined;
+    if (!isFocused || areClustersPlaced) return undefined;
 
     const controller = new AbortController();
     runLayoutTask(placeNewPeople(graph, savedPositions), { signal: controller.signal }).then(
       (positions) => positions && setProvisionalPositions(positions),
     );
     return () => controller.abort();
-  }, [isFocused, graph, clusters, savedPositions]);
+  }, [isFocused, areClustersPlaced, graph, savedPositions]);
 
   return useMemo(
     () => ({ ...provisionalPositions, ...savedPositions }),

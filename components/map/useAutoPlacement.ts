@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import { placeNewPeople } from '../../domain/layout/placeNewPeople';
 import { runLayoutTask } from '../../domain/layout/runLayoutTask';
@@ -29,11 +29,12 @@ export function useAutoPlacement(onPlace: (positions: Positions) => void): AutoP
   const [writeError, setWriteError] = useState<unknown>(null);
   const handlePlace = useLatestCallback(onPlace);
 
+  const hasUnplacedPeople = useMemo(
+    () => graph.nodes.some((person) => !positions[person.id]),
+    [graph, positions],
+  );
   const needsPlacement =
-    isScreenFocused &&
-    !isGraphRefreshing &&
-    writeError === null &&
-    graph.nodes.some((person) => !positions[person.id]);
+    isScreenFocused && !isGraphRefreshing && writeError === null && hasUnplacedPeople;
 
   useEffect(() => {
     if (!needsPlacement) return undefined;

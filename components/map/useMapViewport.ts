@@ -41,7 +41,7 @@ export function useMapViewport(
   );
 
   function saveCamera(camera: Camera): void {
-    if (!isSheetOpen) setViewport({ camera, filterKey });
+    if (!isSheetOpen && camera !== savedCamera) setViewport({ camera, filterKey });
   }
 
   return {

@@ -25,4 +25,4 @@ globalThis.requestIdleCallback = jest.fn();
 globalThis.cancelIdleCallback = jest.fn();
 
 // Cache expiry, toasts and animations would otherwise leave timers running after a test.
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['requestIdleCallback', 'cancelIdleCallback'] }));

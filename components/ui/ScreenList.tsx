@@ -1,19 +1,16 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 
-type Props<Item> = Omit<FlashListProps<Item>, 'onScroll'> & {
+type Props<Item> = FlashListProps<Item> & {
   /** The list scrolls to its top when this changes, such as a search query or sort order. */
   scrollResetKey?: string;
 };
 
-/**
- * How far beyond the viewport rows are mounted. Opening, searching and sorting render every mounted
- * row, so a list keeps few of them until it is scrolled.
- */
-const DRAW_DISTANCES = { atTop: 40, scrolled: 250 };
+/** How far beyond the viewport rows are mounted. A search or sort renders every mounted row. */
+const DRAW_DISTANCE = 125;
 
 /** Rows that wait to be recycled are also rendered again when the data changes. */
 const MAX_RECYCLED_ROW_COUNT = 2;
@@ -24,7 +21,6 @@ const OVERRIDE_PROPS = { initialDrawBatchSize: 12 };
 /** The padded, virtualized body of a screen. */
 export function ScreenList<Item>({ scrollResetKey, ...listProps }: Props<Item>): ReactNode {
   const listRef = useRef<FlashListRef<Item>>(null);
-  const [isAtTop, setIsAtTop] = useState(true);
 
   useEffect(() => {
     listRef.current?.scrollToTop();
@@ -37,10 +33,9 @@ export function ScreenList<Item>({ scrollResetKey, ...listProps }: Props<Item>):
       indicatorStyle="white"
       // By default the list follows its first visible row when the data is reordered.
       maintainVisibleContentPosition={{ disabled: true }}
-      drawDistance={isAtTop ? DRAW_DISTANCES.atTop : DRAW_DISTANCES.scrolled}
+      drawDistance={DRAW_DISTANCE}
       maxItemsInRecyclePool={MAX_RECYCLED_ROW_COUNT}
       overrideProps={OVERRIDE_PROPS}
-      onScroll={(event) => setIsAtTop(event.nativeEvent.contentOffset.y <= 0)}
       contentContainerStyle={styles.content}
       {...listProps}
     />

@@ -26,3 +26,14 @@ export function saveDeviceValue<Value>(
     );
   };
 }
+
+/** Stores `value`, and applies it only once that has committed. Rejects if storing failed. */
+export function commitDeviceValue<Value>(
+  { key }: DeviceValueDefinition<Value>,
+  value: Value,
+): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { database }) => {
+    await setDeviceValue(database, key, value);
+    dispatch(deviceValuesSlice.actions.cacheDeviceValue({ key, value }));
+  };
+}

@@ -5,6 +5,8 @@ import { spacing } from '../../constants/theme';
 import { APP_LOCK_ENABLED } from '../../domain/deviceValues';
 import { useDeviceValue } from '../../hooks/useDeviceValue';
 import { useServices } from '../../hooks/useServices';
+import { commitDeviceValue } from '../../store/deviceValues';
+import { useAppDispatch } from '../../store/hooks';
 import { describeWriteError } from '../ui/describeWriteError';
 import { InlineError } from '../ui/InlineError';
 import { SwitchRow } from '../ui/SwitchRow';
@@ -18,17 +20,17 @@ const ACTIVE_SUBTITLE =
     : 'Locks after a minute away';
 
 export function AppLockRow(): ReactNode {
+  const dispatch = useAppDispatch();
   const { deviceAuthenticator } = useServices();
   const hasPasscode = useHasPasscode();
-  const [isEnabled, saveIsEnabled] = useDeviceValue(APP_LOCK_ENABLED);
+  const [isEnabled] = useDeviceValue(APP_LOCK_ENABLED);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
-  async function saveOrRevert(shouldEnable: boolean): Promise<void> {
-    const writeError = await saveIsEnabled(shouldEnable);
-    if (writeError === null) return;
-    setErrorMessage(describeWriteError(writeError));
-    await saveIsEnabled(!shouldEnable);
+  function saveIsEnabled(shouldEnable: boolean): Promise<void> {
+    return dispatch(commitDeviceValue(APP_LOCK_ENABLED, shouldEnable)).catch((error: unknown) =>
+      setErrorMessage(describeWriteError(error)),
+    );
   }
 
   async function handleChange(shouldEnable: boolean): Promise<void> {
@@ -39,7 +41,7 @@ export function AppLockRow(): ReactNode {
     if (result === 'cancelled') return;
     if (result === 'failed') setErrorMessage(AUTHENTICATION_FAILED_MESSAGE);
     else if (result === 'noPasscode' && shouldEnable) setIsDialogOpen(true);
-    else await saveOrRevert(shouldEnable);
+    else await saveIsEnabled(shouldEnable);
   }
 
   const enabledSubtitle = hasPasscode ? ACTIVE_SUBTITLE : 'Paused until this phone has a passcode';

@@ -4,6 +4,7 @@ import { expectDotAt, getDotCenter, getNameLabel, getZoom, listShownNames } from
 import { focusPerson } from './support/recall';
 import { EMPTY_POINT, SMALL_MAP } from './support/smallMap';
 import { doubleTapPoint, dragFinger, flingFinger, pinchAround } from './support/touch';
+import { waitForQueuedWrites } from './support/waitForQueuedWrites';
 
 const PAN_END = { x: EMPTY_POINT.x + 60, y: EMPTY_POINT.y + 80 };
 
@@ -68,6 +69,7 @@ test('the fit button brings everyone back, at no more than 100%', async ({ page 
 test('the viewport survives a relaunch', async ({ page }) => {
   await dragFinger(page, EMPTY_POINT, PAN_END);
   const pannedCenter = await getDotCenter(page, 'Sam Rivera');
+  await waitForQueuedWrites(page);
 
   await relaunchApp(page);
 
@@ -77,6 +79,7 @@ test('the viewport survives a relaunch', async ({ page }) => {
 test('the filter survives a relaunch', async ({ page }) => {
   await page.getByRole('checkbox', { name: 'Hobby' }).tap();
   await getDotCenter(page, 'Jon Berg');
+  await waitForQueuedWrites(page);
 
   await relaunchApp(page);
 

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { buildEntry, buildPerson } from '../test/builders';
 import { getVisibleText, launchApp, openTab, relaunchApp, tapButton } from './support/app';
 import { expect, test } from './support/fixtures';
+import { waitForQueuedWrites } from './support/waitForQueuedWrites';
 
 function getPersonRows(page: Page) {
   return page.getByRole('button', { name: /last met|not met yet/ });
@@ -52,9 +53,7 @@ test.describe('with three people', () => {
 
   test('the sort order survives a relaunch', async ({ page }) => {
     await page.getByRole('radio', { name: 'Closeness' }).tap();
-    // The details are read after the order has been written, because both share one queue.
-    await tapButton(page, /Zara/);
-    await getVisibleText(page, 'Keep in touch').waitFor();
+    await waitForQueuedWrites(page);
 
     await relaunchApp(page, '/people');
 

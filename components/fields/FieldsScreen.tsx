@@ -24,7 +24,7 @@ export function FieldsScreen(): ReactNode {
         {fields?.length === 0 && (
           <EmptyState
             icon="list-outline"
-            title="Keep the details that matter to you"
+            title="Details that matter"
             message="A birthday, the children’s names, how they take their coffee. Add a field once, then fill it in for anyone."
           />
         )}

@@ -9,7 +9,7 @@ testScreen('fields', async (page) => {
 
 testScreen('fields-empty', async (page) => {
   await launchApp(page, { scenario: 'empty', path: '/fields' });
-  await expect(getVisibleText(page, 'Keep the details that matter to you')).toBeVisible();
+  await expect(getVisibleText(page, 'Details that matter')).toBeVisible();
 });
 
 testScreen('fields-new-invalid', async (page) => {
